@@ -1,0 +1,30 @@
+import { keyBy } from 'lodash';
+
+import { i18n } from '../i18n';
+
+/** Translates an error's code. An error's own `message` is technical and is never shown. */
+export function getErrorMessage(error) {
+  return i18n.t([`errors:${error?.code}`, 'errors:unknown']);
+}
+
+export const isOfflineError = error => error?.code === 'offline';
+
+/** Returns the details of a refusal, keyed by the `id` of the request's line. */
+export function getFailingLines(error) {
+  const lineDetails = (error?.details ?? []).filter(detail => detail.line_id);
+  return keyBy(lineDetails, 'line_id');
+}
+
+/**
+ * Shows a refusal beside those of `fieldNames` that it names, through react-hook-form's `setError`.
+ * Returns false if it names none of them, so that the caller shows it elsewhere.
+ */
+export function applyFieldErrors(error, setError, fieldNames) {
+  const failingFields = fieldNames.filter(name =>
+    error.details?.some(detail => detail.field === name),
+  );
+  const message =
+    error.code === 'invalid_request' ? i18n.t('errors:invalid_field') : getErrorMessage(error);
+  failingFields.forEach(name => setError(name, { type: 'server', message }));
+  return failingFields.length > 0;
+}

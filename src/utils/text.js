@@ -1,0 +1,27 @@
+const COMBINING_MARKS = /\p{Mn}/gu;
+const SHORT_REFERENCE_LENGTH = 8;
+
+/** Removes case and accents. The server applies the same steps; see testdata/search.json. */
+export function normalizeSearchText(text) {
+  return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase().replace(/đ/g, 'd');
+}
+
+export function matchesSearch(text, query) {
+  return normalizeSearchText(text).includes(normalizeSearchText(query).trim());
+}
+
+export function getInitials(name) {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return outerWords.map(word => Array.from(word)[0]?.toUpperCase()).join('');
+}
+
+/** Returns the reference that finds an order whose receipt was printed before it had a number. */
+export function getShortReference(clientUuid) {
+  return clientUuid.slice(0, SHORT_REFERENCE_LENGTH).toUpperCase();
+}
+
+/** Returns "Indigo 32". A variant may lack a colour, a size or both. */
+export function formatVariantName({ color, size }) {
+  return [color, size].filter(Boolean).join(' ');
+}
