@@ -110,7 +110,7 @@ module.exports = [
   },
   {
     // Playwright's `use` callback is not a React hook, and its `expect` is not Jest's.
-    files: ['e2e/**/*.js'],
+    files: ['dev/screenshots/**/*.js', 'e2e/**/*.js'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'jest/valid-expect': 'off' },
   },
 ];

@@ -48,6 +48,12 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/index.bundle?platform=web&dev=true"></script>
+    <script>
+      // Tests add `production` to the address, to run the same code as a release build.
+      const isDevelopment = !new URLSearchParams(location.search).has('production');
+      const script = document.createElement('script');
+      script.src = `/dev/index.bundle?platform=web&dev=${isDevelopment}&minify=false`;
+      document.body.append(script);
+    </script>
   </body>
 </html>

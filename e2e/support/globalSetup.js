@@ -1,0 +1,12 @@
+const { startTemporaryStack } = require('../../dev/stack/temporaryStack');
+
+/** Test workers inherit these variables. The returned function is the teardown. */
+module.exports = async function startTestStack() {
+  const { serverUrl, previewUrl, mailFile, stop } = await startTemporaryStack();
+  Object.assign(process.env, {
+    SERVER_URL: serverUrl,
+    PREVIEW_URL: previewUrl,
+    MAIL_FILE: mailFile,
+  });
+  return stop;
+};
