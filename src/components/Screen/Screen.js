@@ -1,0 +1,102 @@
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+
+import { makeStyles, sizes, spacing, useLayout, useTheme } from '../../theme';
+import { ActionBar } from '../ActionBar/ActionBar';
+import { AppBar } from '../AppBar/AppBar';
+import { HasFooterContext, InsideScreenContext, useScreenInsets } from './useScreenInsets';
+
+/**
+ * The frame of every screen. `title` draws the stack AppBar, and `header` replaces it.
+ * `toolbar` and `footer` stay pinned while the children scroll.
+ */
+export function Screen({
+  title,
+  subtitle,
+  action,
+  backIcon,
+  onBack,
+  header,
+  toolbar,
+  footer,
+  fab,
+  isScrollable = true,
+  isFullWidth,
+  onRefresh,
+  isRefreshing = false,
+  scrollRef,
+  testID,
+  children,
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { margin, gap } = useLayout();
+  const insets = useScreenInsets();
+  const widthStyle = !isFullWidth && styles.centered;
+  const bottomPadding = (fab ? sizes.floatingClearance : spacing.lg) + (footer ? 0 : insets.bottom);
+
+  const content = isScrollable ? (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.textSecondary}
+            colors={[colors.primary]}
+          />
+        )
+      }
+      contentContainerStyle={[
+        styles.scrollContent,
+        widthStyle,
+        { gap, paddingHorizontal: margin, paddingBottom: bottomPadding },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  ) : (
+    <View style={[styles.fill, widthStyle]}>{children}</View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {header ??
+        (title === undefined ? null : (
+          <AppBar
+            title={title}
+            subtitle={subtitle}
+            action={action}
+            backIcon={backIcon}
+            onBack={onBack}
+          />
+        ))}
+      {toolbar ? <View style={[styles.toolbar, widthStyle]}>{toolbar}</View> : null}
+      <InsideScreenContext.Provider value={true}>
+        <HasFooterContext.Provider value={Boolean(footer)}>
+          <View style={styles.fill}>
+            {content}
+            {fab}
+          </View>
+        </HasFooterContext.Provider>
+      </InsideScreenContext.Provider>
+      {footer ? <ActionBar>{footer}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  centered: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  toolbar: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  scrollContent: { flexGrow: 1, paddingTop: spacing.xs },
+}));

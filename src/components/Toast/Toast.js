@@ -1,0 +1,55 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { makeStyles, radii, sizes, spacing } from '../../theme';
+import { Icon } from '../Icon/Icon';
+import { Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+
+const TONE_ICONS = {
+  success: 'check-circle',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+export function showToast(message, { tone = 'success' } = {}) {
+  const visibilityTime = tone === 'success' ? 2500 : 5000;
+  Toast.show({ type: 'message', text1: message, props: { tone }, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastMessage({ message, tone }) {
+  const styles = useStyles();
+
+  return (
+    <Row style={styles.toast}>
+      <Icon name={TONE_ICONS[tone] ?? 'information'} size={20} color="onInverse" />
+      <Text weight="medium" color="onInverse" style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const toastConfig = {
+  message: ({ text1, props }) => <ToastMessage message={text1} tone={props.tone} />,
+};
+
+/** Draws the messages of `showToast`. Render it once, above the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  toast: {
+    maxWidth: sizes.dialogWidth,
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flexShrink: 1 },
+}));

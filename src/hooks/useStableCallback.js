@@ -1,0 +1,15 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/**
+ * Returns a function that keeps its identity and calls the latest `callback`, for event handlers
+ * that are passed to memoized components.
+ */
+export function useStableCallback(callback) {
+  const callbackRef = useRef(callback);
+
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+
+  return useCallback((...args) => callbackRef.current(...args), []);
+}
