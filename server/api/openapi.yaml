@@ -1,0 +1,330 @@
+openapi: 3.0.3
+info:
+  title: Sizerun API
+  version: 1.0.0
+  description: |
+    Sales, stock, debts and cash for clothing shops.
+
+    `x-access` states who may call an operation: `public`, `user` (signed in), `member` (active in
+    a business), `manager` (owner or manager role), `owner`, or a list of permissions that are all
+    required. An ID of another business gives 404, and a store without access gives 403.
+
+    A request with a `client_uuid` can be repeated: the first gives 201, and a repeat gives 200 with
+    the resource as it now stands.
+security:
+  - bearerToken: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report that the process is up
+      tags: [health]
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The process is up.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that PostgreSQL answers
+      tags: [health]
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: PostgreSQL answers.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Create an account and sign in
+      tags: [accounts]
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignUpRequest' } } }
+      responses:
+        '201':
+          description: The new account and its token.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /businesses:
+    post:
+      operationId: createBusiness
+      summary: Create a business with its first store, owned by the caller
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateBusinessRequest' } }
+      responses:
+        '201':
+          description: The business. The caller's token stays valid.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CreatedBusiness' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    ID: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Store: { name: store, in: query, required: true, schema: { type: string, format: uuid } }
+    OptionalStore:
+      name: store
+      in: query
+      description: Absent means every store that the member may access.
+      schema: { type: string, format: uuid }
+    Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 200, default: 50 } }
+    Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 4000 } }
+    Search: { name: search, in: query, schema: { type: string, maxLength: 200 } }
+    StartDate: { name: start_date, in: query, required: true, schema: { type: string, format: date } }
+    EndDate: { name: end_date, in: query, required: true, schema: { type: string, format: date } }
+    OptionalStartDate: { name: start_date, in: query, schema: { type: string, format: date } }
+    OptionalEndDate: { name: end_date, in: query, schema: { type: string, format: date } }
+
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/ErrorResponse' } } }
+
+  schemas:
+    Money:
+      description: An amount in a response. It has two decimals and may be negative.
+      type: string
+      pattern: '^-?\d+\.\d{2}$'
+      x-go-type: money.Amount
+      x-go-type-import: { path: sizerun.app/server/internal/money }
+    Amount:
+      description: A total in a request, in whole minor units of the business's currency.
+      type: string
+      pattern: '^\d{1,14}(\.\d{1,2})?$'
+      x-binding: amount
+      x-go-type: money.Amount
+      x-go-type-import: { path: sizerun.app/server/internal/money }
+    PositiveAmount:
+      description: An Amount above zero.
+      type: string
+      pattern: '^\d{1,14}(\.\d{1,2})?$'
+      x-binding: amount,positive_amount
+      x-go-type: money.Amount
+      x-go-type-import: { path: sizerun.app/server/internal/money }
+    Price:
+      description: A unit price or unit cost in a request.
+      type: string
+      pattern: '^\d{1,10}(\.\d{1,2})?$'
+      x-binding: amount,price
+      x-go-type: money.Amount
+      x-go-type-import: { path: sizerun.app/server/internal/money }
+    Quantity: { type: integer, minimum: 1, maximum: 1000000 }
+    NextCursor:
+      description: The `cursor` of the next page, or null on the last page.
+      type: string
+      nullable: true
+    PaymentMethod: { type: string, enum: [cash, transfer, card, other] }
+    Tier: { type: string, enum: [retail, wholesale] }
+    Role: { type: string, enum: [owner, manager, clerk] }
+    Permission:
+      type: string
+      enum:
+        - view_cost
+        - view_reports
+        - void_order
+        - edit_products
+        - purchases
+        - transfers
+        - stocktake
+        - expenses
+        - manage_staff
+    StockMoveReason:
+      type: string
+      enum:
+        - sale
+        - return
+        - purchase
+        - transfer_out
+        - transfer_in
+        - stocktake
+        - void
+        - opening_stock
+        - adjustment
+        - supplier_return
+    CashEntryKind:
+      type: string
+      enum:
+        - sale_payment
+        - debt_payment
+        - refund
+        - expense
+        - cash_in
+        - cash_out
+        - supplier_payment
+        - cash_variance
+    CustomerEntryKind:
+      type: string
+      enum: [opening_balance, order, payment, refund, return, void, write_off]
+    DocumentType:
+      description: The kind of document that a ledger row's `ref_id` identifies.
+      type: string
+      enum:
+        - order
+        - payment
+        - customer
+        - product
+        - purchase
+        - supplier
+        - transfer
+        - stocktake
+        - adjustment
+        - expense
+        - cash_entry
+        - day_close
+        - member
+        - store
+        - import
+    Event:
+      description: A live update. It names what changed, and the client fetches it again.
+      type: object
+      required: [kind, id]
+      properties:
+        kind: { $ref: '#/components/schemas/DocumentType' }
+        id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid, description: Absent for a business-wide change. }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request
+        - invalid_credentials
+        - unauthenticated
+        - forbidden
+        - not_found
+        - insufficient_stock
+        - overpayment
+        - walk_in_unpaid
+        - return_qty_exceeded
+        - receipt_qty_exceeded
+        - duplicate_key
+        - invalid_state
+        - sold_at_out_of_range
+        - payload_too_large
+        - rate_limited
+        - internal_error
+        - service_unavailable
+        - storage_full
+    ErrorDetail:
+      type: object
+      properties:
+        field: { type: string }
+        line_id: { type: string, format: uuid }
+        available_qty: { type: integer }
+    Error:
+      type: object
+      required: [code, message, details]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string }
+        details: { type: array, items: { $ref: '#/components/schemas/ErrorDetail' } }
+    ErrorResponse:
+      type: object
+      required: [error]
+      properties:
+        error: { $ref: '#/components/schemas/Error' }
+
+    SignUpRequest:
+      type: object
+      required: [login_identifier, password]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        password: { type: string, minLength: 8, maxLength: 72 }
+        name: { type: string, maxLength: 100 }
+    Session:
+      type: object
+      required: [token, user, member]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+        member: { nullable: true, allOf: [{ $ref: '#/components/schemas/Member' }] }
+    User:
+      type: object
+      required: [id, login_identifier, name]
+      properties:
+        id: { type: string, format: uuid }
+        login_identifier: { type: string }
+        name: { type: string }
+    Member:
+      type: object
+      required: [id, business_id, user_id, role, store_ids, permissions, active]
+      properties:
+        id: { type: string, format: uuid }
+        business_id: { type: string, format: uuid }
+        user_id: { type: string, format: uuid }
+        role: { $ref: '#/components/schemas/Role' }
+        store_ids: { type: array, items: { type: string, format: uuid } }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        active: { type: boolean }
+    CreateBusinessRequest:
+      type: object
+      required: [name, store_name, currency, timezone]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+        store_name: { type: string, minLength: 1, maxLength: 100 }
+        currency: { type: string, minLength: 3, maxLength: 3 }
+        timezone: { type: string, minLength: 1, maxLength: 64, x-binding: timezone }
+    CreatedBusiness:
+      type: object
+      required: [business, store, member]
+      properties:
+        business: { $ref: '#/components/schemas/Business' }
+        store: { $ref: '#/components/schemas/Store' }
+        member: { $ref: '#/components/schemas/Member' }
+    Business:
+      type: object
+      required: [id, name, owner_id, currency, currency_decimal_count, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        owner_id: { type: string, format: uuid }
+        currency: { type: string }
+        currency_decimal_count: { type: integer }
+        created_at: { type: string, format: date-time }
+    Store:
+      type: object
+      required:
+        - id
+        - business_id
+        - name
+        - currency
+        - currency_decimal_count
+        - timezone
+        - utc_offset
+        - order_prefix
+        - allow_negative_stock
+        - active
+        - receipt_header
+        - receipt_footer
+      properties:
+        id: { type: string, format: uuid }
+        business_id: { type: string, format: uuid }
+        name: { type: string }
+        currency: { type: string }
+        currency_decimal_count: { type: integer }
+        timezone: { type: string }
+        utc_offset: { type: string, description: 'The current offset, such as +07:00.' }
+        order_prefix: { type: string }
+        allow_negative_stock: { type: boolean }
+        active: { type: boolean }
+        receipt_header: { type: string }
+        receipt_footer: { type: string }

@@ -1,0 +1,108 @@
+package account
+
+import (
+	"fmt"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"sizerun.app/server/api"
+	"sizerun.app/server/internal/authz"
+	"sizerun.app/server/internal/database"
+	"sizerun.app/server/internal/money"
+)
+
+// actorRow is a session joined to its active membership, once for each store of the business.
+type actorRow struct {
+	UserID               uuid.UUID
+	MemberID             uuid.UUID
+	BusinessID           uuid.UUID
+	Role                 api.Role
+	StoreIDs             database.UUIDArray `gorm:"column:store_ids;type:uuid[]"`
+	Permissions          pq.StringArray     `gorm:"type:text[]"`
+	Currency             string
+	CurrencyDecimalCount int
+	StoreID              uuid.UUID
+	StoreName            string
+	OrderPrefix          string
+	Timezone             string
+	AllowNegativeStock   bool
+	StoreActive          bool
+}
+
+// Authenticate verifies token and reads the user's current access, in one statement.
+func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) (authz.Actor, error) {
+	sessionID, err := signer.parseSessionID(token, now)
+	if err != nil {
+		return authz.Actor{}, err
+	}
+	var rows []actorRow
+	err = db.Raw(`
+		SELECT sessions.user_id, members.id AS member_id, members.business_id, role, store_ids, permissions,
+			currency, currency_decimal_count, stores.id AS store_id, stores.name AS store_name, order_prefix,
+			timezone, allow_negative_stock, stores.active AS store_active
+		FROM sessions
+		LEFT JOIN members ON members.user_id = sessions.user_id AND members.active
+		LEFT JOIN businesses ON businesses.id = members.business_id
+		LEFT JOIN stores ON stores.business_id = members.business_id
+		WHERE sessions.id = ? ORDER BY stores.id`, sessionID).Scan(&rows).Error
+	if err != nil {
+		return authz.Actor{}, fmt.Errorf("load session: %w", err)
+	}
+	if len(rows) == 0 {
+		return authz.Actor{}, newUnauthenticatedError()
+	}
+	actor := authz.Actor{UserID: rows[0].UserID, SessionID: sessionID, RequestTime: now}
+	if rows[0].MemberID == uuid.Nil {
+		return actor, nil
+	}
+	return withMembership(actor, rows)
+}
+
+func withMembership(actor authz.Actor, rows []actorRow) (authz.Actor, error) {
+	for _, row := range rows {
+		location, err := loadLocation(row.Timezone)
+		if err != nil {
+			return authz.Actor{}, err
+		}
+		actor.BusinessStores = append(actor.BusinessStores, authz.Store{
+			ID: row.StoreID, Name: row.StoreName, OrderPrefix: row.OrderPrefix, Location: location,
+			AllowNegativeStock: row.AllowNegativeStock, Active: row.StoreActive,
+		})
+	}
+	member := rows[0]
+	actor.MemberID, actor.BusinessID, actor.Role = member.MemberID, member.BusinessID, member.Role
+	actor.Currency = money.Currency{Code: member.Currency, DecimalCount: member.CurrencyDecimalCount}
+	actor.Permissions = getEffectivePermissions(member.Role, member.Permissions)
+	actor.StoreIDs = member.StoreIDs
+	if actor.IsOwner() {
+		actor.StoreIDs = lo.Map(rows, func(row actorRow, _ int) uuid.UUID { return row.StoreID })
+	}
+	return actor, nil
+}
+
+func getEffectivePermissions(role api.Role, granted []string) []api.Permission {
+	if role == api.RoleOwner {
+		return authz.AllPermissions
+	}
+	return lo.Map(granted, func(name string, _ int) api.Permission { return api.Permission(name) })
+}
+
+// locationCache spares each request from reading and parsing zone files.
+var locationCache sync.Map
+
+func loadLocation(timezone string) (*time.Location, error) {
+	if cached, isCached := locationCache.Load(timezone); isCached {
+		return cached.(*time.Location), nil
+	}
+	location, err := time.LoadLocation(timezone)
+	if err != nil {
+		return nil, fmt.Errorf("load time zone %q: %w", timezone, err)
+	}
+	locationCache.Store(timezone, location)
+	return location, nil
+}

@@ -1,0 +1,41 @@
+// Package config reads and checks the server's settings from the environment.
+package config
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minJWTSecretBytes = 32
+
+// Database holds the one setting that every subcommand needs.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Config holds the settings of `sizerun serve`. docs/deployment.md describes them.
+type Config struct {
+	Database
+	RedisURL       string   `env:"REDIS_URL,notEmpty"`
+	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
+	HTTPAddress    string   `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	PhotoDirectory string   `env:"PHOTO_DIRECTORY,notEmpty"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
+}
+
+// LoadDatabase reads the database's address.
+func LoadDatabase() (Database, error) { return env.ParseAs[Database]() }
+
+// Load reads every setting.
+func Load() (Config, error) {
+	config, err := env.ParseAs[Config]()
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.JWTSecret) < minJWTSecretBytes {
+		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes; at least %d are required", len(config.JWTSecret), minJWTSecretBytes)
+	}
+	return config, nil
+}

@@ -1,0 +1,63 @@
+package database
+
+import (
+	"database/sql/driver"
+	"errors"
+	"io"
+	"net"
+	"strings"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
+
+	"sizerun.app/server/api"
+	"sizerun.app/server/internal/apperror"
+)
+
+// TakeRow returns the one row that query selects, or a 404 that names resource and id.
+func TakeRow[Row any](query *gorm.DB, resource string, id any) (Row, error) {
+	var row Row
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.NotFound(resource, id)
+	}
+	return row, err
+}
+
+// IsConstraintViolation reports whether err violates the constraint or index constraintName.
+func IsConstraintViolation(err error, constraintName string) bool {
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && postgresError.ConstraintName == constraintName
+}
+
+// ToRefusal returns the refusal for a database error that is not a defect of ours, or nil.
+func ToRefusal(err error) *apperror.Error {
+	if isUnreachable(err) {
+		return apperror.New(api.ErrorCodeServiceUnavailable, "the database is unreachable")
+	}
+	switch state := getSQLState(err); {
+	case strings.HasPrefix(state, "22"): // data_exception, such as a sum that overflows its column
+		return apperror.New(api.ErrorCodeInvalidRequest, "a value is malformed or out of range (SQLSTATE %s)", state)
+	case state == "23503": // foreign_key_violation: a concurrent request deleted the referenced row
+		return apperror.New(api.ErrorCodeNotFound, "a referenced record no longer exists")
+	default:
+		return nil
+	}
+}
+
+func getSQLState(err error) string {
+	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
+		return postgresError.Code
+	}
+	return ""
+}
+
+func isUnreachable(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	_, isNetworkError := errors.AsType[net.Error](err)
+	// Class 08 is connection_exception; 57P covers shutdown and start-up.
+	state := getSQLState(err)
+	return isConnectError || isNetworkError ||
+		strings.HasPrefix(state, "08") || strings.HasPrefix(state, "57P") ||
+		errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
+}

@@ -1,0 +1,64 @@
+// Package model declares the database rows. They are never serialized to a client.
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+
+	"sizerun.app/server/api"
+	"sizerun.app/server/internal/database"
+)
+
+// User is a person who can sign in.
+type User struct {
+	ID              uuid.UUID
+	LoginIdentifier string
+	Name            string
+	PasswordHash    string
+	CreatedAt       time.Time
+}
+
+// Session is one sign-in. Deleting it revokes its tokens.
+type Session struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	CreatedAt time.Time
+}
+
+// Business owns every other record.
+type Business struct {
+	ID                   uuid.UUID
+	Name                 string
+	OwnerID              uuid.UUID
+	Currency             string
+	CurrencyDecimalCount int
+	CreatedAt            time.Time
+}
+
+// Store is a stall or shop with its own stock and cash.
+type Store struct {
+	ID                 uuid.UUID
+	BusinessID         uuid.UUID
+	Name               string
+	Timezone           string
+	OrderPrefix        string
+	AllowNegativeStock bool
+	Active             bool
+	ReceiptHeader      string
+	ReceiptFooter      string
+	CreatedAt          time.Time
+}
+
+// Member is a user's role and access in a business.
+type Member struct {
+	ID          uuid.UUID
+	BusinessID  uuid.UUID
+	UserID      uuid.UUID
+	Role        api.Role
+	StoreIDs    database.UUIDArray `gorm:"column:store_ids;type:uuid[]"`
+	Permissions pq.StringArray     `gorm:"type:text[]"`
+	Active      bool
+	CreatedAt   time.Time
+}
