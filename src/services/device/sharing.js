@@ -3,6 +3,8 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+// Android names the PDF with File.createTempFile, which rejects a shorter prefix.
+const MIN_PDF_NAME_LENGTH = 3;
 
 /** File names can contain a customer's name, which must not become a path or a URL fragment. */
 const sanitizeFileName = fileName => fileName.replace(/[\s/\\:*?"<>|#%]+/g, '-');
@@ -26,7 +28,7 @@ export const sharing = {
     // Without `directory` the file is in the cache, which the share provider is allowed to expose.
     const { filePath } = await generatePDF({
       html,
-      fileName: sanitizeFileName(fileName),
+      fileName: sanitizeFileName(fileName).padEnd(MIN_PDF_NAME_LENGTH, '-'),
       shouldPrintBackgrounds: true,
       ...pageSize,
     });
