@@ -1,0 +1,35 @@
+import { autorun } from 'mobx';
+
+import { i18n } from '../i18n';
+import { followConnection } from './effects/followConnection';
+import { followLiveUpdates } from './effects/followLiveUpdates';
+import { followSession } from './effects/followSession';
+import { preloadThumbnails } from './effects/preloadThumbnails';
+import { persistSnapshot } from './persistSnapshot';
+import { SESSION_VERSION } from './SessionStore';
+import { SETTINGS_VERSION } from './SettingsStore';
+
+/**
+ * Reads the stored state, which needs no network, marks `root` ready and keeps it synchronized.
+ * Resolves with a function that stops all of it.
+ */
+export async function startRootStore(root) {
+  const settings = persistSnapshot(root.settings, { key: 'settings', version: SETTINGS_VERSION });
+  const session = persistSnapshot(root.session, { key: 'session', version: SESSION_VERSION });
+  const disposers = [
+    settings.stop,
+    session.stop,
+    root.queue.stop,
+    autorun(() => i18n.changeLanguage(root.settings.language)),
+    followConnection(root),
+    followLiveUpdates(root),
+    preloadThumbnails(root),
+  ];
+  await Promise.all([settings.restored, session.restored, root.queue.start()]);
+
+  const sessionData = followSession(root);
+  await sessionData.restored;
+  root.markReady();
+
+  return () => [...disposers, sessionData.stop].forEach(dispose => dispose());
+}

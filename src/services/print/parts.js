@@ -1,0 +1,59 @@
+import { i18n } from '../../i18n';
+import { html } from './html';
+
+const EMPTY_CELL = '–';
+
+/** `subtitle` is a string or a list of lines. */
+export function renderStoreHeader({ business, store, title, subtitle = [] }) {
+  return html`<header class="store-header">
+    <div>
+      <h1>${business.name}</h1>
+      ${store.name !== business.name && html`<p class="muted">${store.name}</p>`}
+      <p class="muted multiline">${store.receipt_header}</p>
+    </div>
+    ${title &&
+    html`<div class="heading">
+      <h2>${title}</h2>
+      ${[subtitle].flat().map(line => html`<p class="muted">${line}</p>`)}
+    </div>`}
+  </header>`;
+}
+
+export function renderStoreFooter({ receipt_footer: text }) {
+  return text && html`<footer class="store-footer multiline">${text}</footer>`;
+}
+
+/** Renders one item of `groupLinesByProduct`, or nothing if it has neither colours nor sizes. */
+export function renderSizeTable({ sizes, rows }) {
+  const hasColors = rows.some(row => row.color);
+  const hasSizes = sizes.some(Boolean);
+  if (!hasColors && !hasSizes) {
+    return null;
+  }
+  const renderRow = row => html`<tr>
+    ${hasColors && html`<td class="label">${row.color}</td>`}
+    ${hasSizes && row.cells.map(cell => html`<td>${cell.qty || EMPTY_CELL}</td>`)}
+    <td class="strong">${row.qty}</td>
+  </tr>`;
+
+  return html`<table class="size-table">
+    <thead>
+      <tr>
+        ${hasColors && html`<th class="label">${i18n.t('common:color')}</th>`}
+        ${hasSizes && sizes.map(size => html`<th>${size}</th>`)}
+        <th>${i18n.t('common:pieces')}</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(renderRow)}
+    </tbody>
+  </table>`;
+}
+
+export function renderSummaryRow(label, value, { isStrong = false } = {}) {
+  return html`<div class="row ${isStrong && 'strong'}">
+    <span>${label}</span><span class="number">${value}</span>
+  </div>`;
+}
+
+export const renderSignatureLine = label => html`<div class="signature muted">${label}</div>`;
