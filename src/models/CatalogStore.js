@@ -15,7 +15,7 @@ function memoizeWeakly(compute) {
 
 // Each index is built on first use, so that starting the app pays for none of them.
 const getSearchText = memoizeWeakly(product =>
-  normalizeSearchText(`${product.code}\n${product.name}`),
+  normalizeSearchText(`${product.code} ${product.name}`),
 );
 
 const getVariantIndex = memoizeWeakly(productsById => {
@@ -73,7 +73,7 @@ export const CatalogStore = createCachedCollection('CatalogStore', {
 
   /** Matches `query` against part of a code or name, or a whole barcode. */
   searchProducts({ query = '', category = null }) {
-    const searchText = normalizeSearchText(query).trim();
+    const searchText = normalizeSearchText(query);
     const products = category
       ? self.products.filter(product => product.category === category)
       : self.products;

@@ -12,7 +12,7 @@ function toCustomer({ opening_balance: openingBalance = 0, ...request }) {
 }
 
 function getSearchText({ name, phone = '' }) {
-  return normalizeSearchText([name, phone, phone?.replace(/\D/g, '')].join('\n'));
+  return normalizeSearchText([name, phone, phone?.replace(/\D/g, '')].join(' '));
 }
 
 /** The business's customers, with the customers, sales and payments still on this device. */
@@ -53,7 +53,7 @@ export const CustomerStore = createCachedCollection('CustomerStore', {
 
   /** Matches `query` against part of a name or phone number. */
   searchCustomers(query) {
-    const queryText = normalizeSearchText(query).trim();
+    const queryText = normalizeSearchText(query);
     return self.searchIndex
       .filter(({ searchText }) => searchText.includes(queryText))
       .map(({ customer }) => customer);

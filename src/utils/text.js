@@ -1,13 +1,19 @@
-const COMBINING_MARKS = /\p{Mn}/gu;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SHORT_REFERENCE_LENGTH = 8;
 
 /** Removes case and accents. The server applies the same steps; see testdata/search.json. */
 export function normalizeSearchText(text) {
-  return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase().replace(/đ/g, 'd');
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replace(/đ/g, 'd')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function matchesSearch(text, query) {
-  return normalizeSearchText(text).includes(normalizeSearchText(query).trim());
+  return normalizeSearchText(text).includes(normalizeSearchText(query));
 }
 
 export function getInitials(name) {
