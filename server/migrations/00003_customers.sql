@@ -17,6 +17,7 @@ CREATE TABLE customers (
   change_xid xid8 NOT NULL DEFAULT pg_current_xact_id()
 );
 CREATE INDEX ON customers (business_id, search_text, id);
+CREATE INDEX ON customers (business_id, balance, id);
 CREATE INDEX ON customers (business_id, change_xid, id);
 CREATE TRIGGER set_change_xid BEFORE UPDATE ON customers
   FOR EACH ROW EXECUTE FUNCTION set_change_xid();

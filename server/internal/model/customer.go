@@ -1,12 +1,15 @@
 package model
 
 import (
+	"regexp"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/money"
+	"sizerun.app/server/internal/text"
 )
 
 // Customer is a buyer who may carry a debt.
@@ -25,4 +28,13 @@ type Customer struct {
 	OpeningBalancePaid money.Amount
 	OpeningBalanceAt   *time.Time
 	CreatedAt          time.Time
+}
+
+var nonDigitPattern = regexp.MustCompile(`\D`)
+
+// SetContact sets Name, Phone and the SearchText derived from them. A blank phone removes it.
+// SearchText also holds the phone's digits alone, so that a search needs no spaces or dashes.
+func (c *Customer) SetContact(name, phone string) {
+	c.Name, c.Phone = text.Normalize(name), lo.EmptyableToPtr(text.Normalize(phone))
+	c.SearchText = text.BuildSearchText(name, phone, nonDigitPattern.ReplaceAllString(phone, ""))
 }
