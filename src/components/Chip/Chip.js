@@ -63,9 +63,9 @@ export function Chip({
 }
 
 /** Chips in one row that scrolls from edge to edge, or in several rows when `isWrapping`. */
-export function ChipRow({ isWrapping, style, children }) {
+export function ChipRow({ isWrapping, margin, style, children }) {
   const styles = useStyles();
-  const { margin } = useLayout();
+  const layout = useLayout();
 
   if (isWrapping) {
     return (
@@ -80,7 +80,7 @@ export function ChipRow({ isWrapping, style, children }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, style]}
-      contentContainerStyle={[styles.row, { paddingHorizontal: margin }]}
+      contentContainerStyle={[styles.row, { paddingHorizontal: margin ?? layout.margin }]}
     >
       {children}
     </ScrollView>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button/Button';
+import { Row } from '../Layout/Layout';
 import { Sheet } from '../Modal/Sheet';
 import { ProductPhoto } from '../ProductPhoto/ProductPhoto';
 import { countUnits } from './gridSections';
@@ -18,7 +19,7 @@ export function QuantitySheet({
   product,
   subtitle,
   amount,
-  isDoneDisabled,
+  onRemove,
   ...gridProps
 }) {
   const { t } = useTranslation('components');
@@ -43,13 +44,23 @@ export function QuantitySheet({
       subtitle={subtitle ?? shownProduct.code}
       leading={<ProductPhoto path={shownProduct.thumbnail_paths?.[0]} size={56} />}
       footer={
-        <Button
-          label={doneLabel}
-          amount={unitCount > 0 ? amount : undefined}
-          onPress={onClose}
-          disabled={isDoneDisabled}
-          testID="grid-done"
-        />
+        <Row>
+          {onRemove ? (
+            <Button
+              variant="outlined"
+              isDestructive
+              label={t('common:remove')}
+              onPress={onRemove}
+            />
+          ) : null}
+          <Button
+            flex
+            label={doneLabel}
+            amount={unitCount > 0 ? amount : undefined}
+            onPress={onClose}
+            testID="grid-done"
+          />
+        </Row>
       }
     >
       <QuantityGrid key={shownProduct.id} {...gridProps} product={shownProduct} isScrollable />

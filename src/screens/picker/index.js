@@ -1,0 +1,3 @@
+export { ProductPicker } from './ProductPicker';
+export { ProductPickerSheet } from './ProductPickerSheet';
+export { ProductQuantitySheet } from './ProductQuantitySheet';
