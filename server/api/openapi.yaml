@@ -70,6 +70,146 @@ paths:
           description: The business. The caller's token stays valid.
           content: { application/json: { schema: { $ref: '#/components/schemas/CreatedBusiness' } } }
         default: { $ref: '#/components/responses/Error' }
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Sign in
+      tags: [accounts]
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInRequest' } } }
+      responses:
+        '200':
+          description: A new session. An unknown account and a wrong password both give 401.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Revoke the tokens of this session
+      tags: [accounts]
+      x-access: user
+      responses:
+        '204':
+          description: The session has ended.
+        default: { $ref: '#/components/responses/Error' }
+  /auth/refresh:
+    post:
+      operationId: refreshToken
+      summary: Issue a token for this session that lasts another 30 days
+      tags: [accounts]
+      x-access: user
+      responses:
+        '200':
+          description: The new token.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Token' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getProfile
+      summary: Get the caller's account, membership and stores
+      tags: [accounts]
+      x-access: user
+      responses:
+        '200':
+          description: The profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateUser
+      summary: Change the caller's name
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateUserRequest' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /businesses/{id}:
+    get:
+      operationId: getBusiness
+      summary: Get the caller's business
+      tags: [accounts]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The business.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Business' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateBusiness
+      summary: Rename the business
+      tags: [accounts]
+      x-access: owner
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateBusinessRequest' } } }
+      responses:
+        '200':
+          description: The business.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Business' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stores:
+    get:
+      operationId: listStores
+      summary: List the accessible stores, or every store for a member with `transfers`
+      tags: [accounts]
+      x-access: member
+      responses:
+        '200':
+          description: The stores on one page, oldest first, deactivated ones included.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StoreList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createStore
+      summary: Add a store in the business's currency
+      tags: [accounts]
+      x-access: owner
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateStoreRequest' } } }
+      responses:
+        '201':
+          description: The store.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Store' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}:
+    get:
+      operationId: getStore
+      summary: Get a store
+      tags: [accounts]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The store.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Store' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateStore
+      summary: Change, deactivate or reactivate a store
+      tags: [accounts]
+      x-access: owner
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateStoreRequest' } } }
+      responses:
+        '200':
+          description: The store. Deactivating the last active store gives 409.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Store' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   /products:
     post:
@@ -302,6 +442,117 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/CustomerChanges' } }
         default: { $ref: '#/components/responses/Error' }
 
+  /members:
+    get:
+      operationId: listMemberNames
+      summary: List the names of the business's members, for filters
+      tags: [staff]
+      x-access: member
+      responses:
+        '200':
+          description: Every member on one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberNameList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /staff:
+    get:
+      operationId: listStaff
+      summary: List the members with their access
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The members, oldest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMemberList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /staff/invite:
+    post:
+      operationId: createInvite
+      summary: Invite a person, replacing an earlier invite of theirs
+      tags: [staff]
+      x-access: [manage_staff]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateInviteRequest' } } }
+      responses:
+        '201':
+          description: The invite, with `invite_code` unless the code is sent by mail.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /staff/{id}:
+    get:
+      operationId: getStaffMember
+      summary: Get a member
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMember' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateStaffMember
+      summary: Change a member's access, or deactivate or reactivate them
+      description: |
+        The caller cannot edit the owner, themselves, or anyone who has or would get a role,
+        permission or store that the caller lacks.
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateStaffMemberRequest' } } }
+      responses:
+        '200':
+          description: The member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMember' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites:
+    get:
+      operationId: listInvites
+      summary: List the invites that have not been accepted
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The invites, newest first, without their codes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InviteList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/accept:
+    post:
+      operationId: acceptInvite
+      summary: Join a business with an invite code
+      tags: [staff]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AcceptInviteRequest' } } }
+      responses:
+        '200':
+          description: The membership. A wrong, expired or void code gives 400.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/{id}:
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: The code no longer works.
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -481,6 +732,42 @@ components:
         login_identifier: { type: string, minLength: 1, maxLength: 254 }
         password: { type: string, minLength: 8, maxLength: 72 }
         name: { type: string, maxLength: 100 }
+        invite_code: { type: string, maxLength: 40 }
+        region: { $ref: '#/components/schemas/Region' }
+    SignInRequest:
+      type: object
+      required: [login_identifier, password]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        password: { type: string, maxLength: 1000 }
+        region: { $ref: '#/components/schemas/Region' }
+    Region:
+      description: The ISO 3166 region, such as VN, of a phone number that has no country code.
+      type: string
+      maxLength: 3
+    Language: { type: string, enum: [en, zh, vi] }
+    Token:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    Profile:
+      type: object
+      required: [user, member, business, stores, server_time]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        member: { nullable: true, allOf: [{ $ref: '#/components/schemas/Member' }] }
+        business: { nullable: true, allOf: [{ $ref: '#/components/schemas/Business' }] }
+        stores:
+          description: The stores that the member may access, deactivated ones included.
+          type: array
+          items: { $ref: '#/components/schemas/Store' }
+        server_time: { type: string, format: date-time }
+    UpdateUserRequest:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
     Session:
       type: object
       required: [token, user, member]
@@ -495,6 +782,7 @@ components:
         id: { type: string, format: uuid }
         login_identifier: { type: string }
         name: { type: string }
+        recovery_email: { type: string }
     Member:
       type: object
       required: [id, business_id, user_id, role, store_ids, permissions, active]
@@ -559,6 +847,40 @@ components:
         active: { type: boolean }
         receipt_header: { type: string }
         receipt_footer: { type: string }
+    UpdateBusinessRequest:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+    StoreList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Store' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    CreateStoreRequest:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+        timezone:
+          description: Defaults to the first store's.
+          type: string
+          minLength: 1
+          maxLength: 64
+          x-binding: timezone
+        allow_negative_stock: { type: boolean }
+        receipt_header: { type: string, maxLength: 500 }
+        receipt_footer: { type: string, maxLength: 500 }
+    UpdateStoreRequest:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+        timezone: { type: string, minLength: 1, maxLength: 64, x-binding: timezone }
+        allow_negative_stock: { type: boolean }
+        active: { type: boolean }
+        receipt_header: { type: string, maxLength: 500 }
+        receipt_footer: { type: string, maxLength: 500 }
 
     Product:
       type: object
@@ -810,3 +1132,112 @@ components:
         remove_credit_limit: { type: boolean }
         opening_balance: { $ref: '#/components/schemas/Amount' }
         opening_balance_date: { type: string, format: date }
+
+    StaffRole: { type: string, enum: [manager, clerk] }
+    MemberName:
+      type: object
+      required: [id, name, active]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        active: { type: boolean }
+    MemberNameList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MemberName' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    StaffMember:
+      type: object
+      required:
+        - id
+        - business_id
+        - user_id
+        - name
+        - login_identifier
+        - role
+        - store_ids
+        - permissions
+        - active
+        - is_editable
+        - last_synced_at
+      properties:
+        id: { type: string, format: uuid }
+        business_id: { type: string, format: uuid }
+        user_id: { type: string, format: uuid }
+        name: { type: string }
+        login_identifier: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        store_ids: { type: array, items: { type: string, format: uuid } }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        active: { type: boolean }
+        is_editable: { type: boolean, description: Whether the caller may edit this member. }
+        last_synced_at:
+          description: The time of the member's latest request, to within a minute.
+          type: string
+          format: date-time
+    StaffMemberList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StaffMember' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    UpdateStaffMemberRequest:
+      type: object
+      properties:
+        role: { $ref: '#/components/schemas/StaffRole' }
+        store_ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items: { type: string, format: uuid }
+        permissions:
+          type: array
+          maxItems: 9
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Permission' }
+        active: { type: boolean }
+    CreateInviteRequest:
+      type: object
+      required: [login_identifier, role, store_ids]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        region: { $ref: '#/components/schemas/Region' }
+        language: { $ref: '#/components/schemas/Language' }
+        role: { $ref: '#/components/schemas/StaffRole' }
+        store_ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items: { type: string, format: uuid }
+        permissions:
+          description: Defaults to all but `manage_staff` for a manager, and none for a clerk.
+          type: array
+          maxItems: 9
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Permission' }
+    Invite:
+      type: object
+      required: [id, login_identifier, role, store_ids, permissions, expires_at, is_expired]
+      properties:
+        id: { type: string, format: uuid }
+        login_identifier: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        store_ids: { type: array, items: { type: string, format: uuid } }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        expires_at: { type: string, format: date-time }
+        is_expired: { type: boolean, description: Also true after 5 failed attempts. }
+        invite_code: { type: string }
+    InviteList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    AcceptInviteRequest:
+      type: object
+      required: [invite_code]
+      properties:
+        invite_code: { type: string, minLength: 1, maxLength: 40 }

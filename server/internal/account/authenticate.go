@@ -6,24 +6,24 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
-	"sizerun.app/server/api"
 	"sizerun.app/server/internal/authz"
-	"sizerun.app/server/internal/database"
+	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/money"
 )
 
+// lastSyncedResolution limits the writes to members.last_synced_at to one a minute for each member.
+const lastSyncedResolution = time.Minute
+
 // actorRow is a session joined to its active membership, once for each store of the business.
 type actorRow struct {
-	UserID               uuid.UUID
-	MemberID             uuid.UUID
-	BusinessID           uuid.UUID
-	Role                 api.Role
-	StoreIDs             database.UUIDArray `gorm:"column:store_ids;type:uuid[]"`
-	Permissions          pq.StringArray     `gorm:"type:text[]"`
+	UserID     uuid.UUID
+	MemberID   uuid.UUID
+	BusinessID uuid.UUID
+	model.Access
+	LastSyncedAt         time.Time
 	Currency             string
 	CurrencyDecimalCount int
 	StoreID              uuid.UUID
@@ -43,8 +43,8 @@ func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) 
 	var rows []actorRow
 	err = db.Raw(`
 		SELECT sessions.user_id, members.id AS member_id, members.business_id, role, store_ids, permissions,
-			currency, currency_decimal_count, stores.id AS store_id, stores.name AS store_name, order_prefix,
-			timezone, allow_negative_stock, stores.active AS store_active
+			last_synced_at, currency, currency_decimal_count, stores.id AS store_id, stores.name AS store_name,
+			order_prefix, timezone, allow_negative_stock, stores.active AS store_active
 		FROM sessions
 		LEFT JOIN members ON members.user_id = sessions.user_id AND members.active
 		LEFT JOIN businesses ON businesses.id = members.business_id
@@ -59,6 +59,11 @@ func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) 
 	actor := authz.Actor{UserID: rows[0].UserID, SessionID: sessionID, RequestTime: now}
 	if rows[0].MemberID == uuid.Nil {
 		return actor, nil
+	}
+	if now.Sub(rows[0].LastSyncedAt) >= lastSyncedResolution {
+		if err := db.Exec("UPDATE members SET last_synced_at = ? WHERE id = ?", now, rows[0].MemberID).Error; err != nil {
+			return authz.Actor{}, fmt.Errorf("record last sync: %w", err)
+		}
 	}
 	return withMembership(actor, rows)
 }
@@ -77,19 +82,12 @@ func withMembership(actor authz.Actor, rows []actorRow) (authz.Actor, error) {
 	member := rows[0]
 	actor.MemberID, actor.BusinessID, actor.Role = member.MemberID, member.BusinessID, member.Role
 	actor.Currency = money.Currency{Code: member.Currency, DecimalCount: member.CurrencyDecimalCount}
-	actor.Permissions = getEffectivePermissions(member.Role, member.Permissions)
+	actor.Permissions = getEffectivePermissions(member.Access)
 	actor.StoreIDs = member.StoreIDs
 	if actor.IsOwner() {
 		actor.StoreIDs = lo.Map(rows, func(row actorRow, _ int) uuid.UUID { return row.StoreID })
 	}
 	return actor, nil
-}
-
-func getEffectivePermissions(role api.Role, granted []string) []api.Permission {
-	if role == api.RoleOwner {
-		return authz.AllPermissions
-	}
-	return lo.Map(granted, func(name string, _ int) api.Permission { return api.Permission(name) })
 }
 
 // locationCache spares each request from reading and parsing zone files.

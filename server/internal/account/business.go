@@ -2,8 +2,8 @@ package account
 
 import (
 	"fmt"
-	"time"
 
+	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
@@ -28,24 +28,22 @@ func CreateBusiness(db *gorm.DB, actor authz.Actor, request api.CreateBusinessRe
 	}
 	store := model.Store{
 		ID: database.NewID(), BusinessID: business.ID, Name: text.Normalize(request.StoreName),
-		Timezone: request.Timezone, OrderPrefix: "A", Active: true, CreatedAt: actor.RequestTime,
+		Timezone: request.Timezone, OrderPrefix: getOrderPrefix(0), Active: true, CreatedAt: actor.RequestTime,
 	}
 	member := model.Member{
-		ID: database.NewID(), BusinessID: business.ID, UserID: actor.UserID, Role: api.RoleOwner,
-		StoreIDs: database.UUIDArray{store.ID}, Permissions: pq.StringArray{}, Active: true, CreatedAt: actor.RequestTime,
+		ID: database.NewID(), BusinessID: business.ID, UserID: actor.UserID,
+		Access: model.Access{Role: api.RoleOwner, StoreIDs: database.UUIDArray{store.ID}, Permissions: pq.StringArray{}},
+		Active: true, LastSyncedAt: actor.RequestTime, CreatedAt: actor.RequestTime,
 	}
 
 	err = db.Transaction(func(tx *gorm.DB) error {
 		for _, row := range []any{&business, &store, &member} {
 			if err := tx.Create(row).Error; err != nil {
-				return err
+				return toMemberWriteError(err)
 			}
 		}
 		return nil
 	})
-	if database.IsConstraintViolation(err, "members_active_user_key") {
-		return api.CreatedBusiness{}, apperror.InvalidState("user %s already has an active membership", actor.UserID)
-	}
 	if err != nil {
 		return api.CreatedBusiness{}, fmt.Errorf("create business: %w", err)
 	}
@@ -53,30 +51,31 @@ func CreateBusiness(db *gorm.DB, actor authz.Actor, request api.CreateBusinessRe
 	return api.CreatedBusiness{Business: toBusinessResponse(business), Store: storeResponse, Member: toMemberResponse(member)}, err
 }
 
+// GetBusiness returns the caller's business, which businessID must identify.
+func GetBusiness(db *gorm.DB, actor authz.Actor, businessID uuid.UUID) (api.Business, error) {
+	query := db.Where("id = ? AND id = ?", businessID, actor.BusinessID)
+	business, err := database.TakeRow[model.Business](query, "business", businessID)
+	return toBusinessResponse(business), err
+}
+
+// UpdateBusiness renames the caller's business.
+func UpdateBusiness(db *gorm.DB, actor authz.Actor, businessID uuid.UUID, request api.UpdateBusinessRequest) (api.Business, error) {
+	business, err := GetBusiness(db, actor, businessID)
+	if err != nil {
+		return api.Business{}, err
+	}
+	business.Name = text.Normalize(request.Name)
+	return business, db.Model(&model.Business{}).Where("id = ?", business.ID).Update("name", business.Name).Error
+}
+
+// lockBusiness serializes the changes to the stores, members and invites of a business.
+func lockBusiness(tx *gorm.DB, businessID uuid.UUID) (model.Business, error) {
+	return database.TakeRow[model.Business](tx.Clauses(database.ForUpdate).Where("id = ?", businessID), "business", businessID)
+}
+
 func toBusinessResponse(business model.Business) api.Business {
 	return api.Business{
 		ID: business.ID, Name: business.Name, OwnerID: business.OwnerID, Currency: business.Currency,
 		CurrencyDecimalCount: business.CurrencyDecimalCount, CreatedAt: business.CreatedAt,
-	}
-}
-
-func toStoreResponse(store model.Store, currency money.Currency, now time.Time) (api.Store, error) {
-	location, err := loadLocation(store.Timezone)
-	if err != nil {
-		return api.Store{}, err
-	}
-	return api.Store{
-		ID: store.ID, BusinessID: store.BusinessID, Name: store.Name,
-		Currency: currency.Code, CurrencyDecimalCount: currency.DecimalCount,
-		Timezone: store.Timezone, UTCOffset: now.In(location).Format("-07:00"), OrderPrefix: store.OrderPrefix,
-		AllowNegativeStock: store.AllowNegativeStock, Active: store.Active,
-		ReceiptHeader: store.ReceiptHeader, ReceiptFooter: store.ReceiptFooter,
-	}, nil
-}
-
-func toMemberResponse(member model.Member) api.Member {
-	return api.Member{
-		ID: member.ID, BusinessID: member.BusinessID, UserID: member.UserID, Role: member.Role,
-		StoreIDs: member.StoreIDs, Permissions: getEffectivePermissions(member.Role, member.Permissions), Active: member.Active,
 	}
 }

@@ -18,11 +18,47 @@ func (s *Server) SignUp(c *gin.Context) {
 	renderResult(c, http.StatusCreated, session, err)
 }
 
-func (s *Server) CreateBusiness(c *gin.Context) {
-	var request api.CreateBusinessRequest
+func (s *Server) SignIn(c *gin.Context) {
+	var request api.SignInRequest
 	if !bindJSON(c, &request) {
 		return
 	}
-	business, err := account.CreateBusiness(s.getDB(c), getActor(c), request)
-	renderResult(c, http.StatusCreated, business, err)
+	identifier, err := account.ParseLoginIdentifier(request.LoginIdentifier, request.Region)
+	if !checkResult(c, err) {
+		return
+	}
+	session, err := account.SignIn(s.getDB(c), s.getTokenSigner(), identifier, request.Password, s.getTime())
+	renderResult(c, http.StatusOK, session, err)
+}
+
+func (s *Server) SignOut(c *gin.Context) {
+	err := account.SignOut(s.getDB(c), getActor(c))
+	renderResult(c, http.StatusNoContent, nil, err)
+}
+
+func (s *Server) RefreshToken(c *gin.Context) {
+	token, err := account.RefreshToken(s.getDB(c), s.getTokenSigner(), getActor(c))
+	renderResult(c, http.StatusOK, token, err)
+}
+
+func (s *Server) GetProfile(c *gin.Context) {
+	profile, err := account.GetProfile(s.getDB(c), getActor(c))
+	renderResult(c, http.StatusOK, profile, err)
+}
+
+func (s *Server) UpdateUser(c *gin.Context) {
+	var request api.UpdateUserRequest
+	if !bindJSON(c, &request) {
+		return
+	}
+	user, err := account.UpdateUser(s.getDB(c), getActor(c), request)
+	renderResult(c, http.StatusOK, user, err)
+}
+
+// checkResult renders err, and returns false when the handler must stop.
+func checkResult(c *gin.Context, err error) bool {
+	if err != nil {
+		renderError(c, err)
+	}
+	return err == nil
 }

@@ -17,7 +17,9 @@ type User struct {
 	LoginIdentifier string
 	Name            string
 	PasswordHash    string
+	RecoveryEmail   *string
 	CreatedAt       time.Time
+	AnonymizedAt    *time.Time
 }
 
 // Session is one sign-in. Deleting it revokes its tokens.
@@ -25,6 +27,7 @@ type Session struct {
 	ID        uuid.UUID
 	UserID    uuid.UUID
 	CreatedAt time.Time
+	ExpiresAt time.Time
 }
 
 // Business owns every other record.
@@ -51,14 +54,44 @@ type Store struct {
 	CreatedAt          time.Time
 }
 
-// Member is a user's role and access in a business.
-type Member struct {
-	ID          uuid.UUID
-	BusinessID  uuid.UUID
-	UserID      uuid.UUID
+// Access is what a member holds, or what an invite grants.
+type Access struct {
 	Role        api.Role
 	StoreIDs    database.UUIDArray `gorm:"column:store_ids;type:uuid[]"`
 	Permissions pq.StringArray     `gorm:"type:text[]"`
-	Active      bool
-	CreatedAt   time.Time
+}
+
+// Member is a user's role and access in a business.
+type Member struct {
+	ID         uuid.UUID
+	BusinessID uuid.UUID
+	UserID     uuid.UUID
+	Access
+	Active       bool
+	LastSyncedAt time.Time
+	CreatedAt    time.Time
+}
+
+// OneTimeCode is the stored form of an invite code or a reset code.
+type OneTimeCode struct {
+	CodeHash           []byte
+	FailedAttemptCount int
+	ExpiresAt          time.Time
+}
+
+// Invite offers a membership to the holder of a phone number or e-mail address.
+type Invite struct {
+	ID              uuid.UUID
+	BusinessID      uuid.UUID
+	LoginIdentifier string
+	Access
+	OneTimeCode
+	CreatedAt time.Time
+	CreatedBy uuid.UUID
+}
+
+// ResetCode lets a user set a new password. A user has at most one.
+type ResetCode struct {
+	UserID uuid.UUID `gorm:"primaryKey"`
+	OneTimeCode
 }

@@ -1,0 +1,141 @@
+package account
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"sizerun.app/server/api"
+	"sizerun.app/server/internal/apperror"
+	"sizerun.app/server/internal/authz"
+	"sizerun.app/server/internal/database"
+	"sizerun.app/server/internal/ledger"
+	"sizerun.app/server/internal/model"
+)
+
+const inviteLifetime = 7 * 24 * time.Hour
+
+var inviteKeyset = database.Keyset[model.Invite]{
+	Columns: []string{"id"}, IsDescending: true,
+	GetKey: func(invite model.Invite) []any { return []any{invite.ID} },
+}
+
+// CreateInvite stores an invite in place of any earlier one for the same person.
+func CreateInvite(db *gorm.DB, actor authz.Actor, request api.CreateInviteRequest) (api.Invite, error) {
+	identifier, err := ParseLoginIdentifier(request.LoginIdentifier, request.Region)
+	if err != nil {
+		return api.Invite{}, err
+	}
+	role := api.Role(request.Role)
+	access := model.Access{
+		Role: role, StoreIDs: request.StoreIDs,
+		Permissions: toPermissionNames(lo.FromPtrOr(request.Permissions, getDefaultPermissions(role))),
+	}
+	if err := checkCanGrant(actor, access); err != nil {
+		return api.Invite{}, err
+	}
+	code, storedCode := generateCode(actor.RequestTime.Add(inviteLifetime))
+	invite := model.Invite{
+		ID: database.NewID(), BusinessID: actor.BusinessID, LoginIdentifier: identifier.Value, Access: access,
+		OneTimeCode: storedCode, CreatedAt: actor.RequestTime, CreatedBy: actor.MemberID,
+	}
+
+	response := toInviteResponse(invite, actor.RequestTime)
+	err = db.Transaction(func(tx *gorm.DB) error {
+		_, err := lockBusiness(tx, actor.BusinessID)
+		if err != nil {
+			return err
+		}
+		if err := checkCanInvite(tx, actor, identifier); err != nil {
+			return err
+		}
+		if err := replaceInvite(tx, actor, invite); err != nil {
+			return err
+		}
+		response.InviteCode = &code
+		return nil
+	})
+	return response, err
+}
+
+// checkCanInvite refuses an active member, and a former member whom actor may not reactivate.
+func checkCanInvite(tx *gorm.DB, actor authz.Actor, identifier LoginIdentifier) error {
+	var rows []staffRow
+	err := selectStaff(tx, actor).Where("login_identifier IN (?, ?)", identifier.Value, identifier.typedDigits).Find(&rows).Error
+	switch {
+	case err != nil || len(rows) == 0:
+		return err
+	case rows[0].Active:
+		return apperror.New(api.ErrorCodeDuplicateKey, "login_identifier is already a member").WithField("login_identifier")
+	default:
+		return checkCanEdit(actor, rows[0].Member)
+	}
+}
+
+func replaceInvite(tx *gorm.DB, actor authz.Actor, invite model.Invite) error {
+	var earlierInvites []model.Invite
+	err := tx.Where("business_id = ? AND login_identifier = ?", invite.BusinessID, invite.LoginIdentifier).Find(&earlierInvites).Error
+	if err != nil {
+		return fmt.Errorf("find earlier invite: %w", err)
+	}
+	for _, earlierInvite := range earlierInvites {
+		if err := deleteInvite(tx, actor, earlierInvite); err != nil {
+			return err
+		}
+	}
+	if err := tx.Create(&invite).Error; err != nil {
+		return fmt.Errorf("create invite: %w", err)
+	}
+	return recordInviteAction(tx, actor, actionMemberInvited, invite)
+}
+
+// ListInvites returns a page of the invites that have not been accepted, newest first.
+func ListInvites(db *gorm.DB, actor authz.Actor, params api.ListInvitesParams) (api.InviteList, error) {
+	query := db.Model(&model.Invite{}).Where("business_id = ?", actor.BusinessID)
+	invites, nextCursor, err := database.ListPage(query, inviteKeyset, params.Limit, params.Cursor)
+	items := lo.Map(invites, func(invite model.Invite, _ int) api.Invite { return toInviteResponse(invite, actor.RequestTime) })
+	return api.InviteList{Items: items, NextCursor: nextCursor}, err
+}
+
+// RevokeInvite deletes an invite that actor could have created.
+func RevokeInvite(db *gorm.DB, actor authz.Actor, inviteID uuid.UUID) error {
+	return db.Transaction(func(tx *gorm.DB) error {
+		if _, err := lockBusiness(tx, actor.BusinessID); err != nil {
+			return err
+		}
+		query := tx.Where("id = ? AND business_id = ?", inviteID, actor.BusinessID)
+		invite, err := database.TakeRow[model.Invite](query, "invite", inviteID)
+		if err != nil {
+			return err
+		}
+		if err := deleteInvite(tx, actor, invite); err != nil {
+			return err
+		}
+		return recordInviteAction(tx, actor, actionInviteRevoked, invite)
+	})
+}
+
+func deleteInvite(tx *gorm.DB, actor authz.Actor, invite model.Invite) error {
+	if err := checkCanGrant(actor, invite.Access); err != nil {
+		return err
+	}
+	return tx.Delete(&invite).Error
+}
+
+func recordInviteAction(tx *gorm.DB, actor authz.Actor, action string, invite model.Invite) error {
+	return ledger.RecordAuditEntries(tx, actor, ledger.AuditEntry{
+		Action: action, RefType: api.DocumentTypeMember, RefID: invite.ID,
+		Details: map[string]any{"login_identifier": invite.LoginIdentifier, "role": invite.Role},
+	})
+}
+
+func toInviteResponse(invite model.Invite, now time.Time) api.Invite {
+	return api.Invite{
+		ID: invite.ID, LoginIdentifier: invite.LoginIdentifier, Role: invite.Role, StoreIDs: invite.StoreIDs,
+		Permissions: getEffectivePermissions(invite.Access), ExpiresAt: invite.ExpiresAt,
+		IsExpired: isCodeExpired(invite.OneTimeCode, now),
+	}
+}

@@ -1,0 +1,77 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"sizerun.app/server/api"
+	"sizerun.app/server/internal/account"
+)
+
+func (s *Server) ListMemberNames(c *gin.Context) {
+	members, err := account.ListMemberNames(s.getDB(c), getActor(c))
+	renderResult(c, http.StatusOK, members, err)
+}
+
+func (s *Server) ListStaff(c *gin.Context, params api.ListStaffParams) {
+	if !bindParams(c, params) {
+		return
+	}
+	staff, err := account.ListStaff(s.getDB(c), getActor(c), params)
+	renderResult(c, http.StatusOK, staff, err)
+}
+
+func (s *Server) GetStaffMember(c *gin.Context, id api.ID) {
+	member, err := account.GetStaffMember(s.getDB(c), getActor(c), id)
+	renderResult(c, http.StatusOK, member, err)
+}
+
+func (s *Server) UpdateStaffMember(c *gin.Context, id api.ID) {
+	var request api.UpdateStaffMemberRequest
+	if !bindJSON(c, &request) {
+		return
+	}
+	member, err := account.UpdateStaffMember(s.getDB(c), getActor(c), id, request)
+	if err == nil {
+		s.publishEvent(c, api.DocumentTypeMember, id, nil)
+	}
+	renderResult(c, http.StatusOK, member, err)
+}
+
+func (s *Server) ListInvites(c *gin.Context, params api.ListInvitesParams) {
+	if !bindParams(c, params) {
+		return
+	}
+	invites, err := account.ListInvites(s.getDB(c), getActor(c), params)
+	renderResult(c, http.StatusOK, invites, err)
+}
+
+func (s *Server) CreateInvite(c *gin.Context) {
+	var request api.CreateInviteRequest
+	if !bindJSON(c, &request) {
+		return
+	}
+	invite, err := account.CreateInvite(s.getDB(c), getActor(c), request)
+	if err == nil {
+		s.publishEvent(c, api.DocumentTypeMember, invite.ID, nil)
+	}
+	renderResult(c, http.StatusCreated, invite, err)
+}
+
+func (s *Server) RevokeInvite(c *gin.Context, id api.ID) {
+	err := account.RevokeInvite(s.getDB(c), getActor(c), id)
+	if err == nil {
+		s.publishEvent(c, api.DocumentTypeMember, id, nil)
+	}
+	renderResult(c, http.StatusNoContent, nil, err)
+}
+
+func (s *Server) AcceptInvite(c *gin.Context) {
+	var request api.AcceptInviteRequest
+	if !bindJSON(c, &request) {
+		return
+	}
+	member, err := account.AcceptInvite(s.getDB(c), getActor(c), request)
+	renderResult(c, http.StatusOK, member, err)
+}
