@@ -17,10 +17,11 @@ export const AppProviders = observer(function AppProviders({ stores, deviceAdapt
   const { session, settings } = stores;
   const { language } = settings;
   const { currency, getServerTime } = session;
-  const utcOffset = session.store?.utc_offset;
+  const { utc_offset: utcOffset, currency_decimal_count: decimals } = session.store ?? {};
   const format = useMemo(
-    () => createFormat({ language, currency, utcOffset, getCurrentInstant: getServerTime }),
-    [language, currency, utcOffset, getServerTime],
+    () =>
+      createFormat({ language, currency, decimals, utcOffset, getCurrentInstant: getServerTime }),
+    [language, currency, decimals, utcOffset, getServerTime],
   );
 
   return (

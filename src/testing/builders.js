@@ -24,6 +24,7 @@ export const buildBusiness = overrides => ({
   id: BUSINESS_ID,
   name: 'Juniper Apparel',
   currency: 'USD',
+  currency_decimal_count: 2,
   ...overrides,
 });
 
@@ -31,6 +32,7 @@ export const buildStore = overrides => ({
   id: STORE_ID,
   name: 'Stall A',
   currency: 'USD',
+  currency_decimal_count: 2,
   timezone: 'UTC',
   utc_offset: '+00:00',
   allow_negative_stock: false,

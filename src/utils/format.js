@@ -7,12 +7,13 @@ import { createNumberFormat } from './numberFormat';
 export function createFormat({
   language = DEFAULT_LANGUAGE,
   currency = DEFAULT_CURRENCY,
+  decimals = 2,
   utcOffset = '+00:00',
   getCurrentInstant = () => new Date().toISOString(),
 } = {}) {
   return {
     language,
-    ...createNumberFormat({ language, currency }),
+    ...createNumberFormat({ language, currency, decimals }),
     ...createDateFormat({ language, utcOffset, getCurrentInstant }),
   };
 }

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { getCurrency } from '../constants/currencies';
+import { getCurrencySymbol } from '../constants/currencies';
 import { isNegativeAmount, isPositiveAmount, toAmount } from './money';
 
 // Hermes' Intl.NumberFormat converts to a float and has no formatToParts on iOS, so it cannot
@@ -24,9 +24,9 @@ function getSign(value, isSigned) {
 }
 
 /** Creates the number and money functions of `useFormat` for one language and currency. */
-export function createNumberFormat({ language, currency }) {
+export function createNumberFormat({ language, currency, decimals }) {
   const { groupSeparator, decimalSeparator, isSymbolFirst } = NUMBER_LOCALES[language];
-  const { symbol, decimals } = getCurrency(currency);
+  const symbol = getCurrencySymbol(currency);
 
   function formatMagnitude(value, fractionDigits) {
     const [integer, fraction] = new Big(value).abs().toFixed(fractionDigits).split('.');

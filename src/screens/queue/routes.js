@@ -1,1 +1,7 @@
-export const routes = [];
+import { QueueEntryScreen } from './QueueEntryScreen';
+import { QueueScreen } from './QueueScreen';
+
+export const routes = [
+  { name: 'Queue', component: QueueScreen },
+  { name: 'QueueEntry', component: QueueEntryScreen },
+];

@@ -1,0 +1,90 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, EmptyState, Screen } from '../../components';
+import { useFormat } from '../../context/FormatContext';
+import { useStores } from '../../context/StoresContext';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getShortReference } from '../../utils/text';
+import { CustomerCorrection, isCustomerComplete } from './CustomerCorrection';
+import { describeRejection } from './describeRejection';
+import { EntryActions } from './EntryActions';
+import { EntrySummary } from './EntrySummary';
+import { isOrderComplete, OrderCorrection } from './OrderCorrection';
+import { isPaymentComplete, PaymentCorrection } from './PaymentCorrection';
+
+const CORRECTIONS = {
+  order: { Correction: OrderCorrection, isComplete: isOrderComplete },
+  debt_payment: { Correction: PaymentCorrection, isComplete: isPaymentComplete },
+  customer: { Correction: CustomerCorrection, isComplete: isCustomerComplete },
+};
+
+const EntryDetail = observer(function EntryDetail({ entry }) {
+  const { t } = useTranslation('queue');
+  const { catalog, queue } = useStores();
+  const { formatRelativeDateTime } = useFormat();
+  const [correctedRequest, setCorrectedRequest] = useState(null);
+  useUnsavedChangesGuard(correctedRequest !== null);
+  const { Correction, isComplete } = CORRECTIONS[entry.kind];
+  const request = correctedRequest ?? entry.request;
+  const canSubmit = queue.canSubmit(entry);
+
+  return (
+    <Screen
+      title={t(`entryTitle.${entry.kind}`, { reference: getShortReference(entry.clientUuid) })}
+      subtitle={`${formatRelativeDateTime(entry.createdAt)} · ${entry.memberName}`}
+      footer={
+        canSubmit && (
+          <EntryActions
+            entry={entry}
+            correctedRequest={correctedRequest}
+            isRetryDisabled={!isComplete(request)}
+            onRetried={() => setCorrectedRequest(null)}
+          />
+        )
+      }
+    >
+      <EntrySummary entry={entry} />
+      {entry.error && (
+        <Banner
+          tone="error"
+          title={describeRejection(entry, catalog)}
+          message={canSubmit ? t('rejectedHint') : undefined}
+        />
+      )}
+      {!canSubmit && (
+        <Banner tone="neutral" message={t('otherMember', { name: entry.memberName })} />
+      )}
+      <Correction
+        entry={entry}
+        request={request}
+        onChange={canSubmit && entry.error ? setCorrectedRequest : undefined}
+      />
+    </Screen>
+  );
+});
+
+/** One entry of the queue: why it has not synced, and the means to correct, retry or discard it. */
+export const QueueEntryScreen = observer(function QueueEntryScreen({ route, navigation }) {
+  const { t } = useTranslation('queue');
+  const { queue } = useStores();
+  const { clientUuid } = route.params;
+  const entry = queue.getEntry(clientUuid);
+  if (entry) {
+    return <EntryDetail entry={entry} />;
+  }
+  const isSynced = queue.getResult(clientUuid) !== undefined;
+
+  return (
+    <Screen title={t('title')}>
+      <EmptyState
+        icon={isSynced ? 'cloud-check-outline' : 'delete-outline'}
+        title={t(isSynced ? 'synced.title' : 'discarded.title')}
+        message={t(isSynced ? 'synced.message' : 'discarded.message')}
+        actionLabel={t('common:done')}
+        onAction={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+});

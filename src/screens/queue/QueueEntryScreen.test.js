@@ -1,0 +1,97 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCustomer,
+  buildOrderRequest,
+  buildProduct,
+  createTestId,
+  STORE_ID,
+} from '../../testing/builders';
+import { errorResponse } from '../../testing/fakeServer';
+import { renderScreen } from '../../testing/renderScreen';
+import { QueueEntryScreen } from './QueueEntryScreen';
+
+const product = buildProduct();
+const customer = buildCustomer({ balance: '100.00' });
+const acceptRequest = ({ body }) => ({ ...body, id: createTestId() });
+
+/** Queues a request offline, has the server reject it, and then accept whatever comes next. */
+function renderRejectedEntry({ clientUuid, submit, route, rejection }) {
+  return renderScreen(QueueEntryScreen, {
+    params: { clientUuid },
+    products: [product],
+    customers: [customer],
+    isOnline: false,
+    responses: { [route]: rejection },
+    async prepare({ stores, server, deviceAdapters }) {
+      await submit(stores.queue);
+      deviceAdapters.connectivity.setConnected(true);
+      await stores.synchronize();
+      server.respond(route, acceptRequest);
+    },
+  });
+}
+
+function renderRejectedSale() {
+  const request = buildOrderRequest(product, { qty: 2 });
+  const details = [{ line_id: request.lines[0].id, available_qty: 1 }];
+  return renderRejectedEntry({
+    clientUuid: request.client_uuid,
+    submit: queue => queue.submitOrder(request),
+    route: 'POST /orders',
+    rejection: errorResponse(409, 'insufficient_stock', details),
+  });
+}
+
+test('names the line that is short', async () => {
+  await renderRejectedSale();
+
+  expect(screen.getByText('Fleece Hoodie, Sage S has only 1 left.')).toBeOnTheScreen();
+});
+
+test('says what to hand back when a paid quantity is lowered', async () => {
+  await renderRejectedSale();
+
+  fireEvent.press(screen.getByText('Set to 1'));
+
+  expect(screen.getByText('Hand back $50.00 to the customer.')).toBeOnTheScreen();
+});
+
+test('sends the corrected sale', async () => {
+  const { server } = await renderRejectedSale();
+
+  fireEvent.press(screen.getByText('Set to 1'));
+  fireEvent.press(screen.getByText('Try again'));
+
+  await screen.findByText('Synced');
+  expect(server.getRequests('POST /orders').at(-1).body).toMatchObject({
+    lines: [{ qty: 1 }],
+    payments: [{ amount: '50.00' }],
+  });
+});
+
+test('asks before it discards a sale', async () => {
+  const { stores } = await renderRejectedSale();
+
+  fireEvent.press(screen.getByText('Discard'));
+
+  expect(await screen.findByText('Discard this for good?')).toBeOnTheScreen();
+  expect(stores.queue.rejectedCount).toBe(1);
+});
+
+test('sends a debt payment with a corrected amount', async () => {
+  const route = 'POST /customers/:id/payments';
+  const request = { client_uuid: createTestId(), store_id: STORE_ID, method: 'cash' };
+  const { server } = await renderRejectedEntry({
+    clientUuid: request.client_uuid,
+    submit: queue => queue.submitDebtPayment(customer.id, { ...request, amount: '200.00' }),
+    route,
+    rejection: errorResponse(409, 'overpayment'),
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Amount'), '100');
+  fireEvent.press(screen.getByText('Try again'));
+
+  await screen.findByText('Synced');
+  expect(server.getRequests(route).at(-1).body.amount).toBe('100.00');
+});
