@@ -4,6 +4,7 @@ import { flow, getEnv, getRoot } from 'mobx-state-tree';
 
 import { ApiError } from '../services/api/ApiError';
 import { reportRejectedEntry, sendQueueEntry } from '../services/api/queuedWrites';
+import { omitCosts } from '../utils/costs';
 import { createSerialTask, getBackoffDelay, waitAtMost } from '../utils/scheduling';
 import { createQueueEntry, summarizeRequest } from './queueEntry';
 import { QueueStorage } from './QueueStorage';
@@ -202,7 +203,7 @@ export const QueueStore = QueueStorage.named('QueueStore')
       }),
 
       recordAcceptance(entry, result) {
-        const acceptance = { entry, result, index: self.acceptanceCount };
+        const acceptance = { entry, result: omitCosts(result), index: self.acceptanceCount };
         self.acceptances = takeRight([...self.acceptances, acceptance], MAX_ACCEPTANCE_COUNT);
         self.acceptanceCount += 1;
         if (entry.kind === 'order') {

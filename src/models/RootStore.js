@@ -1,6 +1,7 @@
 import { noop } from 'lodash';
 import { getEnv, types } from 'mobx-state-tree';
 
+import { CART_VERSION, CartStore } from './CartStore';
 import { CatalogStore } from './CatalogStore';
 import { ConnectionStore } from './ConnectionStore';
 import { CustomerStore } from './CustomerStore';
@@ -12,7 +13,7 @@ import { StockStore } from './StockStore';
 import { TodayOrderStore } from './TodayOrderStore';
 
 /** The stores that hold a member's unfinished work, with the version of their stored snapshot. */
-export const MEMBER_STORE_VERSIONS = {};
+export const MEMBER_STORE_VERSIONS = { cart: CART_VERSION };
 
 export const RootStore = types
   .model('RootStore', {
@@ -25,6 +26,7 @@ export const RootStore = types
     lastPrices: types.optional(LastPriceStore, {}),
     todayOrders: types.optional(TodayOrderStore, {}),
     queue: types.optional(QueueStore, {}),
+    cart: types.optional(CartStore, {}),
   })
   .volatile(() => ({
     /** True once the stored state has been read. */

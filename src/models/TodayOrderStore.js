@@ -2,13 +2,13 @@ import { isMatch, orderBy, pick } from 'lodash';
 import { getEnv, getRoot } from 'mobx-state-tree';
 
 import { listOrdersOfDate } from '../services/api/sync';
+import { omitCosts } from '../utils/costs';
 import { toStoreDate } from '../utils/dates';
 import { createCachedCollection } from './createCachedCollection';
 
 const getToday = session => toStoreDate(session.getServerTime(), session.store.utc_offset);
 
-const isSoldToday = (order, session) =>
-  toStoreDate(order.sold_at, session.store.utc_offset) === getToday(session);
+const isSoldToday = (order, session) => order.sold_date === getToday(session);
 
 /** Presents a page of today's order list as a sync page that also drops earlier days. */
 async function fetchTodayPage(self, cursor) {
@@ -56,7 +56,7 @@ export const TodayOrderStore = createCachedCollection('TodayOrderStore', {
     saveOrder(order) {
       const { session } = getRoot(self);
       if (self.cache && order.store_id === session.storeId && isSoldToday(order, session)) {
-        self.putItems([order]);
+        self.putItems([omitCosts(order)]);
         self.saveCache();
       }
     },

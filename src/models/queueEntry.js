@@ -1,14 +1,7 @@
-import { sumBy } from 'lodash';
 import { types } from 'mobx-state-tree';
 
-import {
-  multiplyAmount,
-  negateAmount,
-  subtractAmounts,
-  sumAmounts,
-  toAmount,
-  ZERO_AMOUNT,
-} from '../utils/money';
+import { negateAmount, subtractAmounts, sumAmounts, toAmount, ZERO_AMOUNT } from '../utils/money';
+import { calculateOrderTotals } from '../utils/orderTotals';
 
 /** Entries are held as immutable snapshots of this type, which validates them on reading. */
 const QueueEntry = types.model('QueueEntry', {
@@ -41,24 +34,21 @@ export const QUEUE_ENTRY_FORMAT = { version: 1, isValid: entry => QueueEntry.is(
 export const getPaidAmount = orderRequest =>
   sumAmounts(orderRequest.payments.map(payment => payment.amount));
 
-export const getSubtotal = orderRequest =>
-  sumAmounts(orderRequest.lines.map(line => multiplyAmount(line.unit_price, line.qty)));
+export const getAmountOwed = ({ amount, request }) =>
+  subtractAmounts(amount, getPaidAmount(request));
 
 /** Returns an entry's `amount` (an order's total, or the sum paid) and `unitCount`. */
 export function summarizeRequest(kind, request) {
   if (kind === 'order') {
-    return {
-      amount: subtractAmounts(getSubtotal(request), request.discount ?? ZERO_AMOUNT),
-      unitCount: sumBy(request.lines, 'qty'),
-    };
+    const { total, unitCount } = calculateOrderTotals(request.lines, request.discount);
+    return { amount: total, unitCount };
   }
   return { amount: toAmount(request.amount ?? ZERO_AMOUNT), unitCount: 0 };
 }
 
 /** Returns what an order or a debt payment adds to its customer's balance. */
-export function getBalanceChange({ kind, amount, request }) {
-  return kind === 'order' ? subtractAmounts(amount, getPaidAmount(request)) : negateAmount(amount);
-}
+export const getBalanceChange = entry =>
+  entry.kind === 'order' ? getAmountOwed(entry) : negateAmount(entry.amount);
 
 /** Binds a request to the signed-in member and records what its receipt shows. */
 export function createQueueEntry({ session, customers }, { kind, customerId = null, ...fields }) {

@@ -16,13 +16,13 @@ import { MEMBER_STORE_VERSIONS } from '../RootStore';
  * `restored` resolves once the data for the present session has been read.
  */
 export function followSession(root) {
-  const { session, catalog, customers, lastPrices, stock, todayOrders } = root;
+  const { session, cart, catalog, customers, lastPrices, queue, stock, todayOrders } = root;
   const { storage, queryClient } = getEnv(root);
   let persistedStores = [];
 
   const stopPersisting = () => persistedStores.forEach(({ stop }) => stop());
 
-  function openMemberStores() {
+  async function openMemberStores() {
     stopPersisting();
     persistedStores = Object.entries(MEMBER_STORE_VERSIONS).flatMap(([name, version]) => {
       applySnapshot(root[name], {});
@@ -30,7 +30,11 @@ export function followSession(root) {
         ? persistSnapshot(root[name], { key: getMemberKey(session.member.id, name), version })
         : [];
     });
-    return Promise.all(persistedStores.map(({ restored }) => restored));
+    await Promise.all(persistedStores.map(({ restored }) => restored));
+    // The app was killed after the cart had been queued, and before it had been emptied.
+    if (queue.getEntry(cart.clientUuid)) {
+      cart.clear();
+    }
   }
 
   function openBusinessCaches() {

@@ -7,17 +7,17 @@ import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getShortReference } from '../../utils/text';
-import { CustomerCorrection, isCustomerComplete } from './CustomerCorrection';
+import { QueuedCustomer, isCustomerComplete } from './QueuedCustomer';
 import { describeRejection } from './describeRejection';
 import { EntryActions } from './EntryActions';
 import { EntrySummary } from './EntrySummary';
-import { isOrderComplete, OrderCorrection } from './OrderCorrection';
-import { isPaymentComplete, PaymentCorrection } from './PaymentCorrection';
+import { QueuedOrder } from './QueuedOrder';
+import { isPaymentComplete, QueuedPayment } from './QueuedPayment';
 
-const CORRECTIONS = {
-  order: { Correction: OrderCorrection, isComplete: isOrderComplete },
-  debt_payment: { Correction: PaymentCorrection, isComplete: isPaymentComplete },
-  customer: { Correction: CustomerCorrection, isComplete: isCustomerComplete },
+const DETAILS_BY_KIND = {
+  order: { Details: QueuedOrder, isComplete: () => true },
+  debt_payment: { Details: QueuedPayment, isComplete: isPaymentComplete },
+  customer: { Details: QueuedCustomer, isComplete: isCustomerComplete },
 };
 
 const EntryDetail = observer(function EntryDetail({ entry }) {
@@ -26,7 +26,7 @@ const EntryDetail = observer(function EntryDetail({ entry }) {
   const { formatRelativeDateTime } = useFormat();
   const [correctedRequest, setCorrectedRequest] = useState(null);
   useUnsavedChangesGuard(correctedRequest !== null);
-  const { Correction, isComplete } = CORRECTIONS[entry.kind];
+  const { Details, isComplete } = DETAILS_BY_KIND[entry.kind];
   const request = correctedRequest ?? entry.request;
   const canSubmit = queue.canSubmit(entry);
 
@@ -56,10 +56,11 @@ const EntryDetail = observer(function EntryDetail({ entry }) {
       {!canSubmit && (
         <Banner tone="neutral" message={t('otherMember', { name: entry.memberName })} />
       )}
-      <Correction
+      <Details
         entry={entry}
         request={request}
-        onChange={canSubmit && entry.error ? setCorrectedRequest : undefined}
+        isEditable={canSubmit && entry.status === 'rejected'}
+        onChange={setCorrectedRequest}
       />
     </Screen>
   );

@@ -4,10 +4,10 @@ import { formatVariantName } from '../../utils/text';
 
 const t = i18n.getFixedT(null, 'queue');
 
-/** Returns the lines of `request` that still ask for more than `error` says is in stock. */
-export function findShortages(request, error) {
+/** Returns `{line, availableQty}` for those of `lines` that `error` says are short. */
+export function findShortages(lines, error) {
   const detailsByLineId = getFailingLines(error);
-  return (request.lines ?? []).flatMap(line => {
+  return lines.flatMap(line => {
     const availableQty = detailsByLineId[line.id]?.available_qty;
     return line.qty > availableQty ? [{ line, availableQty: Math.max(availableQty, 0) }] : [];
   });
@@ -21,7 +21,7 @@ export function describeShortage(name, availableQty) {
 
 /** Returns why the server rejected `entry`, naming the first style that is short. */
 export function describeRejection(entry, catalog) {
-  const [shortage] = findShortages(entry.request, entry.error);
+  const [shortage] = findShortages(entry.request.lines ?? [], entry.error);
   const match = shortage && catalog.getVariant(shortage.line.variant_id);
   if (match) {
     const name = [match.product.name, formatVariantName(match.variant)].filter(Boolean).join(', ');

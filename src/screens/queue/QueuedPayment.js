@@ -9,15 +9,19 @@ import { isPositiveAmount } from '../../utils/money';
 
 export const isPaymentComplete = ({ amount }) => Boolean(amount) && isPositiveAmount(amount);
 
-/** Read-only without `onChange`. */
-export const PaymentCorrection = observer(function PaymentCorrection({ entry, request, onChange }) {
+export const QueuedPayment = observer(function QueuedPayment({
+  entry,
+  request,
+  isEditable,
+  onChange,
+}) {
   const { t } = useTranslation('queue');
   const { formatMoney } = useFormat();
   const customer = useStores().customers.getCustomer(entry.customerId);
 
   return (
     <Card gap={spacing.sm}>
-      {onChange && (
+      {isEditable && (
         <AmountField
           label={t('common:amount')}
           value={request.amount}

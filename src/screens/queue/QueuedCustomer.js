@@ -5,8 +5,7 @@ import { spacing } from '../../theme';
 
 export const isCustomerComplete = ({ name }) => name.trim() !== '';
 
-/** Read-only without `onChange`. */
-export function CustomerCorrection({ request, onChange }) {
+export function QueuedCustomer({ request, isEditable, onChange }) {
   const { t } = useTranslation('common');
 
   return (
@@ -16,14 +15,14 @@ export function CustomerCorrection({ request, onChange }) {
         value={request.name}
         onChangeText={name => onChange({ ...request, name })}
         error={isCustomerComplete(request) ? undefined : t('validation.required')}
-        editable={Boolean(onChange)}
+        editable={isEditable}
       />
       <TextField
         label={t('phone')}
         value={request.phone ?? ''}
         onChangeText={phone => onChange({ ...request, phone })}
         inputMode="tel"
-        editable={Boolean(onChange)}
+        editable={isEditable}
       />
     </Card>
   );
