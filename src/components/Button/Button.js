@@ -3,6 +3,7 @@ import { Button as PaperButton } from 'react-native-paper';
 
 import { radii, sizes, spacing, typography, useTheme } from '../../theme';
 import { Icon } from '../Icon/Icon';
+import { Column } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 
 const VARIANTS = {
@@ -19,13 +20,14 @@ const DESTRUCTIVE_COLORS = {
   text: { foreground: 'error' },
 };
 
-/** With `amount`, the label moves to the left and the amount takes the icon slot on the right. */
+/** With `amount`, the label moves left and the amount, above its `caption`, takes the icon slot. */
 export function Button({
   label,
   onPress,
   variant = 'filled',
   icon,
   amount,
+  caption,
   isCompact,
   isDestructive,
   isLoading,
@@ -44,9 +46,16 @@ export function Button({
 
   const renderAccessory = () =>
     amount ? (
-      <Text variant="button" color={contentColor} isNumeric>
-        {amount}
-      </Text>
+      <Column align="flex-end">
+        <Text variant="button" color={contentColor} isNumeric>
+          {amount}
+        </Text>
+        {caption ? (
+          <Text variant="caption" weight="medium" color={contentColor} isNumeric>
+            {caption}
+          </Text>
+        ) : null}
+      </Column>
     ) : (
       <Icon name={icon} size={20} color={contentColor} />
     );
@@ -61,7 +70,7 @@ export function Button({
       loading={Boolean(isLoading)}
       disabled={Boolean(disabled)}
       onPress={() => !isLoading && onPress?.()}
-      accessibilityLabel={accessibilityLabel ?? (amount ? `${label}, ${amount}` : label)}
+      accessibilityLabel={accessibilityLabel ?? [label, amount, caption].filter(Boolean).join(', ')}
       testID={testID}
       style={[
         styles.button,

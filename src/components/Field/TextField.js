@@ -11,7 +11,8 @@ import { FieldFrame } from './FieldFrame';
 
 /**
  * An outlined text input under its label. With `isInline` the label is drawn inside the outline
- * and the value is right-aligned. `accessibilityLabel` names a field that shows no label.
+ * and the value is right-aligned. `accessibilityLabel` names a field that shows no label, and
+ * `isQuiet` gives an optional field the border of a card.
  */
 export function TextField({
   label,
@@ -22,11 +23,11 @@ export function TextField({
   trailing,
   isPassword,
   isInline,
+  isQuiet,
   multiline,
   flex,
   style,
   inputStyle,
-  outlineStyle,
   accessibilityLabel = label,
   ...inputProps
 }) {
@@ -92,8 +93,9 @@ export function TextField({
         multiline={multiline}
         secureTextEntry={isPassword && !isPasswordShown}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        outlineColor={isQuiet ? colors.divider : colors.outline}
         activeOutlineColor={colors.accent}
-        outlineStyle={[styles.outline, outlineStyle]}
+        outlineStyle={[styles.outline, isQuiet && styles.quietOutline]}
         style={[styles.field, isInline && styles.inlineField]}
         render={renderInput}
       />
@@ -105,6 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
   field: { fontSize: 16, backgroundColor: colors.surface },
   inlineField: { height: sizes.touchTarget },
   outline: { borderRadius: radii.control },
+  quietOutline: { borderRadius: radii.card },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   icon: { marginLeft: spacing.md },
   inlineLabel: { maxWidth: '55%', marginLeft: spacing.md },

@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, FormSegmentedControl, FormTextField, Sheet } from '../../components';
+import { TIERS } from '../../constants/domain';
+import { useStores } from '../../context/StoresContext';
+import { applyFieldErrors, getErrorMessage } from '../../utils/errors';
+import { createUuid } from '../../utils/ids';
+
+const PHONE_NUMBER = /^\+?[\d\s()-]{5,}$/;
+
+/** Adds a customer through the queue. `initialText` is the search that found nobody. */
+export function NewCustomerSheet({ isVisible, initialText, onClose, onCreated }) {
+  const { t } = useTranslation('sell');
+  const { cart, queue } = useStores();
+  const { control, formState, handleSubmit, reset, setError } = useForm();
+  const error = formState.errors.root?.message;
+
+  useEffect(() => {
+    if (isVisible) {
+      const field = PHONE_NUMBER.test(initialText) ? 'phone' : 'name';
+      reset({
+        id: createUuid(),
+        name: '',
+        phone: '',
+        tier: cart.current.tier,
+        [field]: initialText,
+      });
+    }
+  }, [isVisible, initialText, cart, reset]);
+
+  const saveCustomer = handleSubmit(async ({ id, name, phone, tier }) => {
+    const request = { id, name: name.trim(), phone: phone.trim() || undefined, tier };
+    try {
+      await queue.submitCustomer(request);
+    } catch (submitError) {
+      if (!applyFieldErrors(submitError, setError, ['name', 'phone'])) {
+        setError('root', { message: getErrorMessage(submitError) });
+      }
+      return;
+    }
+    onCreated(request);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('customer.new')}
+      footer={
+        <Button
+          label={t('customer.save')}
+          isLoading={formState.isSubmitting}
+          onPress={saveCustomer}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common:name')}
+        rules={{ validate: name => name.trim() !== '' || t('common:validation.required') }}
+        maxLength={100}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('customer.phone')}
+        maxLength={40}
+        inputMode="tel"
+      />
+      <FormSegmentedControl
+        control={control}
+        name="tier"
+        label={t('customer.prices')}
+        options={TIERS.map(tier => ({ value: tier, label: t(`common:tier.${tier}`) }))}
+      />
+      {error ? <Banner tone="error" message={error} /> : null}
+    </Sheet>
+  );
+}
