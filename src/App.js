@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { AppProviders } from './AppProviders';
 import { createRootStore } from './models/createRootStore';
@@ -11,7 +12,7 @@ function App({ deviceAdapters, navigationRef }) {
   const [stores] = useState(() => createRootStore({ deviceAdapters }));
 
   useEffect(() => {
-    const starting = startRootStore(stores);
+    const starting = startRootStore(stores, AppState);
     return () => {
       starting.then(stop => stop());
     };

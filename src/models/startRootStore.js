@@ -11,9 +11,10 @@ import { SETTINGS_VERSION } from './SettingsStore';
 
 /**
  * Reads the stored state, which needs no network, marks `root` ready and keeps it synchronized.
- * Resolves with a function that stops all of it.
+ * Resolves with a function that stops all of it. `appState` is React Native's AppState, passed in
+ * so that the stores also run in Node, against the real server.
  */
-export async function startRootStore(root) {
+export async function startRootStore(root, appState) {
   const settings = persistSnapshot(root.settings, { key: 'settings', version: SETTINGS_VERSION });
   const session = persistSnapshot(root.session, { key: 'session', version: SESSION_VERSION });
   const disposers = [
@@ -21,7 +22,7 @@ export async function startRootStore(root) {
     session.stop,
     root.queue.stop,
     autorun(() => i18n.changeLanguage(root.settings.language)),
-    followConnection(root),
+    followConnection(root, appState),
     followLiveUpdates(root),
     preloadThumbnails(root),
   ];

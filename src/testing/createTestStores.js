@@ -1,8 +1,11 @@
+import { AppState } from 'react-native';
+
 import { createRootStore } from '../models/createRootStore';
 import { startRootStore } from '../models/startRootStore';
 import { buildBusiness, buildMember, buildStore, buildSyncPage, buildUser } from './builders';
 import { createFakeServer } from './fakeServer';
-import { createMemoryStorage, createTestDeviceAdapters } from './testDeviceAdapters';
+import { createMemoryStorage } from './memoryStorage';
+import { createTestDeviceAdapters } from './testDeviceAdapters';
 
 const stopFunctions = [];
 
@@ -24,7 +27,7 @@ async function startStores({ server, storage, isConnected }) {
     // A garbage collection timer would keep Jest running.
     queryOptions: { gcTime: Infinity },
   });
-  const stop = await startRootStore(stores);
+  const stop = await startRootStore(stores, AppState);
   stopFunctions.push(stop);
 
   return {

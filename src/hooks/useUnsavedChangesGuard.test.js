@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { Button } from '../components';
+import { renderScreen } from '../testing/renderScreen';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+
+function EditedForm({ navigation }) {
+  const { allowLeave } = useUnsavedChangesGuard(true);
+
+  function save() {
+    allowLeave();
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <Button label="Back" onPress={() => navigation.goBack()} />
+      <Button label="Save" onPress={save} />
+    </>
+  );
+}
+
+test('going back asks first, and stays', async () => {
+  const { navigation } = await renderScreen(EditedForm);
+
+  fireEvent.press(screen.getByText('Back'));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).not.toBe('Home');
+});
+
+test('discarding leaves the screen', async () => {
+  const { navigation } = await renderScreen(EditedForm);
+
+  fireEvent.press(screen.getByText('Back'));
+  fireEvent.press(await screen.findByText('Discard'));
+
+  expect(navigation.getCurrentRoute().name).toBe('Home');
+});
+
+test('saving leaves without a question', async () => {
+  const { navigation } = await renderScreen(EditedForm);
+
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(navigation.getCurrentRoute().name).toBe('Home');
+});

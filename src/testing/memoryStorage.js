@@ -1,0 +1,22 @@
+/** `values` is exposed, so that a test can inspect or damage what is stored. */
+export function createMemoryStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async key => values.get(key) ?? null,
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    getAllKeys: async () => [...values.keys()],
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async setMany(entries) {
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value));
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+    async removeMany(keys) {
+      keys.forEach(key => values.delete(key));
+    },
+  };
+}
