@@ -23,6 +23,7 @@ var AllPermissions = []api.Permission{
 type Actor struct {
 	UserID    uuid.UUID
 	SessionID uuid.UUID
+	UserName  string
 	// RequestTime is the one timestamp of everything that the request writes.
 	RequestTime time.Time
 
