@@ -108,7 +108,7 @@ async function runDevelopmentStack() {
   console.log('Building and starting the server...');
   const serverUrl = await startDevelopmentServer();
   if (!(await isDemoShopLoaded(serverUrl))) {
-    console.log('Loading the demo shop...');
+    console.log('Loading the demo shop (if this is interrupted, run `npm run dev -- --reset`)...');
     await loadDemoShop(serverUrl);
   }
   await startMetro(PREVIEW_PORT, 'dev/metro.config.js');

@@ -29,4 +29,4 @@ async function startServer({ host = '127.0.0.1', port, environment, output = 'in
   return { url, child, stop: () => stopProcess(child) };
 }
 
-module.exports = { startServer };
+module.exports = { SERVER_BINARY, startServer };

@@ -56,7 +56,7 @@ async function startServices(cleanups) {
   });
   cleanups.push(server.stop);
 
-  return { serverUrl: server.url, previewUrl, mailFile };
+  return { serverUrl: server.url, previewUrl, databaseUrl, mailFile };
 }
 
 /** Starts the preview, a mail catcher and the server on free ports and a new database. */

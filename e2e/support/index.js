@@ -4,6 +4,7 @@ const { renderPhoto } = require('../../dev/demo/core/photos');
 const { createApiClient } = require('../../dev/stack/apiClient');
 const { AppDriver } = require('./AppDriver');
 const { collectConsoleErrors } = require('./consoleErrors');
+const { verifyLedgers } = require('./ledgers');
 const { readMail } = require('./mail');
 const { createCredentials, createPhoneNumber, Shop } = require('./Shop');
 
@@ -35,4 +36,12 @@ const test = baseTest.extend({
   photo: async ({}, use) => use(await renderPhoto('tee', 'Coral')),
 });
 
-module.exports = { createCredentials, createPhoneNumber, expect, readMail, Shop, test };
+module.exports = {
+  createCredentials,
+  createPhoneNumber,
+  expect,
+  readMail,
+  Shop,
+  test,
+  verifyLedgers,
+};
