@@ -1,1 +1,11 @@
-export const routes = [];
+import { CreateBusinessScreen } from './CreateBusinessScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+
+export const routes = [
+  { name: 'SignIn', component: SignInScreen, access: 'signed_out' },
+  { name: 'SignUp', component: SignUpScreen, access: 'signed_out' },
+  { name: 'ForgotPassword', component: ForgotPasswordScreen, access: 'signed_out' },
+  { name: 'CreateBusiness', component: CreateBusinessScreen, access: 'non_member' },
+];

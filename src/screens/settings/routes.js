@@ -1,1 +1,3 @@
-export const routes = [];
+import { SettingsScreen } from './SettingsScreen';
+
+export const routes = [{ name: 'Settings', component: SettingsScreen }];
