@@ -15,7 +15,7 @@ import (
 )
 
 // receiveWithCostUpdate receives lines in one step, with update_cost.
-func receiveWithCostUpdate(shop *apitest.Shop, lines ...JSON) {
+func receiveWithCostUpdate(shop *apitest.Shop, lines ...apitest.JSON) {
 	shop.T.Helper()
 	request := buildPurchaseRequest(shop, api.PurchaseStatusReceived, lines...)
 	shop.Post("/purchases", lo.Assign(request, apitest.JSON{"update_cost": true})).RequireStatus(http.StatusCreated)
