@@ -20,25 +20,24 @@ const getSearchText = memoizeWeakly(product =>
 
 const getVariantIndex = memoizeWeakly(productsById => {
   const matchesById = new Map();
-  const matchesByBarcode = new Map();
-  Object.values(productsById).forEach(product => {
-    product.variants.forEach(variant => {
-      const match = { product, variant };
-      matchesById.set(variant.id, match);
-      if (variant.barcode && !variant.archived && !product.archived) {
-        matchesByBarcode.set(variant.barcode, match);
-      }
-    });
-  });
-  return { matchesById, matchesByBarcode };
+  Object.values(productsById).forEach(product =>
+    product.variants.forEach(variant => matchesById.set(variant.id, { product, variant })),
+  );
+  return matchesById;
 });
+
+function findBarcodeMatch(products, barcode) {
+  const hasBarcode = variant => variant.barcode === barcode && !variant.archived;
+  const product = products.find(({ variants }) => variants.some(hasBarcode));
+  return product && { product, variant: product.variants.find(hasBarcode) };
+}
 
 /** Scanners report the same symbol as 12-digit UPC-A or as EAN-13 with a leading zero. */
 function getEquivalentBarcode(barcode) {
   if (UPC_A.test(barcode)) {
     return `0${barcode}`;
   }
-  return EAN_13_FORM_OF_UPC_A.test(barcode) ? barcode.slice(1) : barcode;
+  return EAN_13_FORM_OF_UPC_A.test(barcode) ? barcode.slice(1) : undefined;
 }
 
 export const CatalogStore = createCachedCollection('CatalogStore', {
@@ -62,13 +61,14 @@ export const CatalogStore = createCachedCollection('CatalogStore', {
   getProduct: productId => self.itemsById[productId],
 
   /** Returns `{product, variant}`, archived ones included. */
-  getVariant: variantId => getVariantIndex(self.itemsById).matchesById.get(variantId),
+  getVariant: variantId => getVariantIndex(self.itemsById).get(variantId),
 
   /** Returns the `{product, variant}` on sale with exactly this barcode. */
   findByBarcode(text) {
     const barcode = text.trim();
-    const { matchesByBarcode } = getVariantIndex(self.itemsById);
-    return matchesByBarcode.get(barcode) ?? matchesByBarcode.get(getEquivalentBarcode(barcode));
+    const equivalent = getEquivalentBarcode(barcode);
+    const match = barcode ? findBarcodeMatch(self.products, barcode) : undefined;
+    return match ?? (equivalent && findBarcodeMatch(self.products, equivalent));
   },
 
   /** Matches `query` against part of a code or name, or a whole barcode. */
