@@ -6,6 +6,7 @@ export { default as common } from './common.json';
 export { default as components } from './components.json';
 export { default as customers } from './customers.json';
 export { default as data } from './data.json';
+export { default as documentLines } from './documentLines.json';
 export { default as errors } from './errors.json';
 export { default as expenses } from './expenses.json';
 export { default as feedback } from './feedback.json';
