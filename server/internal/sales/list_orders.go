@@ -1,0 +1,147 @@
+package sales
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"sizerun.app/server/api"
+	"sizerun.app/server/internal/authz"
+	"sizerun.app/server/internal/database"
+	"sizerun.app/server/internal/model"
+	"sizerun.app/server/internal/money"
+	"sizerun.app/server/internal/text"
+)
+
+var orderKeyset = database.Keyset[orderRow]{
+	Columns: []string{"sold_at", "id"}, IsDescending: true,
+	GetKey: func(order orderRow) []any { return []any{order.SoldAt, order.ID} },
+}
+
+// ListOrders returns the orders that match params, newest first.
+func ListOrders(db *gorm.DB, actor authz.Actor, params api.ListOrdersParams) (api.OrderPage, error) {
+	stores, err := actor.GetStores(params.Store)
+	if err != nil {
+		return api.OrderPage{}, err
+	}
+	matchingOrders, err := filterOrders(db, actor, stores, params)
+	if err != nil {
+		return api.OrderPage{}, err
+	}
+	orders, nextCursor, err := database.ListPage(matchingOrders.Select("*", selectCustomerNameSQL), orderKeyset, params.Limit, params.Cursor)
+	if err != nil {
+		return api.OrderPage{}, err
+	}
+
+	storesByID := lo.KeyBy(stores, func(store authz.Store) uuid.UUID { return store.ID })
+	page := api.OrderPage{NextCursor: nextCursor, Items: lo.Map(orders, func(order orderRow, _ int) api.OrderSummary {
+		return toAPIOrderSummary(storesByID[order.StoreID], order)
+	})}
+	if actor.HasPermission(api.PermissionViewReports) {
+		dayTotals, err := sumOrdersByDate(db, matchingOrders, stores, page.Items)
+		if err != nil {
+			return api.OrderPage{}, err
+		}
+		page.DayTotals = &dayTotals
+	}
+	return page, nil
+}
+
+// filterOrders returns a query for the matching orders, which may be extended more than once.
+func filterOrders(db *gorm.DB, actor authz.Actor, stores []authz.Store, params api.ListOrdersParams) (*gorm.DB, error) {
+	if err := checkOrderFilter(db, actor, params); err != nil {
+		return nil, err
+	}
+	query := db.Table("sales_orders").Where(matchStoresAndDates(db, stores, params.StartDate, params.EndDate))
+	if params.Customer != nil {
+		query = query.Where("customer_id = ?", params.Customer)
+	}
+	if params.Clerk != nil {
+		query = query.Where("clerk_id = ?", params.Clerk)
+	}
+	if params.Status != nil {
+		query = query.Where("status = ?", params.Status)
+	}
+	if search := text.Normalize(lo.FromPtr(params.Search)); search != "" {
+		orderIDs, err := selectSearchedOrderIDs(db, actor, stores, search)
+		if err != nil {
+			return nil, err
+		}
+		query = query.Where("id IN (?)", orderIDs)
+	}
+	return query.Session(&gorm.Session{}), nil
+}
+
+func checkOrderFilter(db *gorm.DB, actor authz.Actor, params api.ListOrdersParams) error {
+	if params.StartDate != nil && params.EndDate != nil {
+		if err := authz.CheckDateRange(params.StartDate.Time, params.EndDate.Time); err != nil {
+			return err
+		}
+	}
+	if params.Clerk != nil {
+		query := db.Select("id").Where("id = ? AND business_id = ?", params.Clerk, actor.BusinessID)
+		if _, err := database.TakeRow[model.Member](query, "member", params.Clerk); err != nil {
+			return err
+		}
+	}
+	if params.Customer != nil {
+		return checkCustomerExists(db, actor, *params.Customer)
+	}
+	return nil
+}
+
+// matchStoresAndDates returns a condition for each store, because a date depends on its time zone.
+func matchStoresAndDates(db *gorm.DB, stores []authz.Store, startDate, endDate *types.Date) *gorm.DB {
+	condition := db.Where("false")
+	for _, store := range stores {
+		storeCondition := db.Where("store_id = ?", store.ID)
+		if startDate != nil {
+			storeCondition = storeCondition.Where("sold_at >= ?", store.GetDayStart(startDate.Time))
+		}
+		if endDate != nil {
+			storeCondition = storeCondition.Where("sold_at < ?", store.GetDayEnd(endDate.Time))
+		}
+		condition = condition.Or(storeCondition)
+	}
+	return condition
+}
+
+// sumOrdersByDate totals the whole of each date that page touches, leaving out voided orders.
+func sumOrdersByDate(db, matchingOrders *gorm.DB, stores []authz.Store, page []api.OrderSummary) ([]api.OrderDayTotal, error) {
+	if len(page) == 0 {
+		return []api.OrderDayTotal{}, nil
+	}
+	dates := lo.Map(page, func(order api.OrderSummary, _ int) time.Time { return order.SoldDate.Time })
+	startDate, endDate := types.Date{Time: lo.Earliest(dates...)}, types.Date{Time: lo.Latest(dates...)}
+
+	type dayTotalRow struct {
+		Date       time.Time
+		OrderCount int
+		Total      money.Amount
+	}
+	var rows []dayTotalRow
+	err := matchingOrders.
+		Select(`CAST(sold_at AT TIME ZONE (SELECT timezone FROM stores WHERE stores.id = store_id) AS date) AS date,
+			count(*) AS order_count, sum(total) AS total`).
+		Where(matchStoresAndDates(db, stores, &startDate, &endDate)).Where("voided_at IS NULL").
+		Group("date").Order("date DESC").Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("sum orders by date: %w", err)
+	}
+	return lo.Map(rows, func(row dayTotalRow, _ int) api.OrderDayTotal {
+		return api.OrderDayTotal{Date: types.Date{Time: row.Date}, OrderCount: row.OrderCount, Total: row.Total}
+	}), nil
+}
+
+func toAPIOrderSummary(store authz.Store, order orderRow) api.OrderSummary {
+	return api.OrderSummary{
+		ID: order.ID, Number: order.Number, ClientUUID: order.ClientUUID, StoreID: order.StoreID,
+		CustomerID: order.CustomerID, CustomerName: order.CustomerName, ClerkID: order.ClerkID, Status: order.Status,
+		Total: order.Total, Paid: order.Paid, AmountOwed: order.GetAmountOwed(), UnitCount: order.UnitCount,
+		SoldAt: order.SoldAt, SoldDate: types.Date{Time: store.GetDate(order.SoldAt)},
+	}
+}
