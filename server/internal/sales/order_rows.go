@@ -17,7 +17,7 @@ import (
 	"sizerun.app/server/internal/text"
 )
 
-// buildOrderDetails builds the rows of a new order, all but its number and customer balances.
+// buildOrderDetails builds the rows of a new order, all but its number, names and balances.
 func buildOrderDetails(actor authz.Actor, newSale sale, variants map[uuid.UUID]ledger.PricedVariant) orderDetails {
 	request, totals := newSale.Request, newSale.Totals
 	order := model.SalesOrder{
@@ -28,7 +28,7 @@ func buildOrderDetails(actor authz.Actor, newSale sale, variants map[uuid.UUID]l
 		UnitCount: lo.SumBy(request.Lines, func(line api.OrderLineRequest) int { return line.Qty }),
 		ClerkID:   actor.MemberID, SoldAt: actor.ResolveDeviceTime(request.SoldAt), CreatedAt: actor.RequestTime,
 	}
-	details := orderDetails{Order: orderRow{SalesOrder: order, ClerkName: actor.UserName}}
+	details := orderDetails{Order: orderRow{SalesOrder: order}}
 	for index, line := range request.Lines {
 		variant, discount := variants[line.VariantID], totals.LineDiscounts[index]
 		details.Lines = append(details.Lines, lineRow{
@@ -46,7 +46,7 @@ func buildOrderDetails(actor authz.Actor, newSale sale, variants map[uuid.UUID]l
 		if payment.Amount.IsPositive() {
 			details.Payments = append(details.Payments, orderPaymentRow{
 				Payment:         buildSalePayment(actor, order, payment.Amount, payment.Method, order.SoldAt),
-				AllocatedAmount: payment.Amount, CreatedByName: actor.UserName,
+				AllocatedAmount: payment.Amount,
 			})
 		}
 	}
@@ -65,33 +65,46 @@ func buildSalePayment(
 
 const insertLinesSQL = `INSERT INTO order_lines SELECT * FROM json_populate_recordset(NULL::order_lines, ?)`
 
-// One statement, because the store's counter stays locked from here to the commit.
-const insertOrderSQL = `
-	WITH counter AS (` + database.TakeDocumentNumberSQL + `),
-	line AS (` + insertLinesSQL + `),
+// One statement, because the store's counter stays locked until the commit.
+var insertOrderSQL = `
+	WITH line AS (` + insertLinesSQL + `),
 	payment AS (INSERT INTO payments SELECT * FROM json_populate_recordset(NULL::payments, ?)),
 	allocation AS (` + insertAllocationsSQL + `)
-	INSERT INTO sales_orders (number, id, business_id, store_id, client_uuid, customer_id, tier, note,
+	INSERT INTO sales_orders (id, number, business_id, store_id, client_uuid, customer_id, tier, note,
 		subtotal, discount, total, paid, unit_count, previous_balance, new_balance, clerk_id, sold_at, created_at)
-	SELECT CAST(? AS text) || '-' || last_number, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ? FROM counter
-	RETURNING number, status`
+	VALUES ? RETURNING status, ` + selectMemberName("clerk_id", "clerk_name")
 
-// insertOrder stores the order with its lines and payments, and sets its Number and Status.
-func insertOrder(tx *gorm.DB, store authz.Store, order *model.SalesOrder, lines []lineRow, payments []model.Payment) error {
+// insertOrder numbers the order and stores it with its lines and payments. It completes details
+// with the number, the status and the clerk's name.
+func insertOrder(tx *gorm.DB, store authz.Store, details *orderDetails) error {
+	order, payments := &details.Order, details.getPayments()
 	allocations := lo.Map(payments, func(payment model.Payment, _ int) model.PaymentAllocation {
 		return newAllocation(payment.ID, &order.ID, payment.Amount)
 	})
-	err := tx.Raw(insertOrderSQL,
-		store.ID, api.DocumentTypeOrder, order.BusinessID,
-		database.JSON(toOrderLines(lines)), database.JSON(payments), database.JSON(allocations),
-		store.OrderPrefix, order.ID, order.BusinessID, order.StoreID, order.ClientUUID, order.CustomerID, order.Tier, order.Note,
+	number, err := database.TakeDocumentNumber(tx, order.BusinessID, store.ID, api.DocumentTypeOrder)
+	if err != nil {
+		return err
+	}
+	order.Number = fmt.Sprintf("%s-%d", store.OrderPrefix, number)
+
+	values := []any{
+		order.ID, order.Number, order.BusinessID, order.StoreID, order.ClientUUID, order.CustomerID, order.Tier, order.Note,
 		order.Subtotal, order.Discount, order.Total, order.Paid, order.UnitCount, order.PreviousBalance, order.NewBalance,
 		order.ClerkID, order.SoldAt, order.CreatedAt,
-	).Row().Scan(&order.Number, &order.Status)
+	}
+	err = tx.Raw(insertOrderSQL, database.JSON(toOrderLines(details.Lines)), database.JSON(payments), database.JSON(allocations), values).
+		Row().Scan(&order.Status, &order.ClerkName)
 	if err != nil {
 		return fmt.Errorf("insert order: %w", err)
 	}
+	for index := range details.Payments {
+		details.Payments[index].CreatedByName = order.ClerkName
+	}
 	return nil
+}
+
+func (d orderDetails) getPayments() []model.Payment {
+	return lo.Map(d.Payments, func(row orderPaymentRow, _ int) model.Payment { return row.Payment })
 }
 
 func toOrderLines(lines []lineRow) []model.OrderLine {
