@@ -18,7 +18,9 @@ import (
 )
 
 // oldestDebtSQL is the time of a customer's oldest unpaid amount, or NULL when nothing is owed.
-const oldestDebtSQL = `CASE WHEN opening_balance_paid < opening_balance THEN opening_balance_at END`
+const oldestDebtSQL = `least(
+	CASE WHEN opening_balance_paid < opening_balance THEN opening_balance_at END,
+	(SELECT min(sold_at) FROM sales_orders WHERE customer_id = customers.id AND status = 'open'))`
 
 var changeSource = database.ChangeSource{Table: "customers", IDColumn: "id", ScopeColumn: "business_id", PageSize: 1000}
 
@@ -60,6 +62,8 @@ func selectCustomers(db *gorm.DB, actor authz.Actor) *gorm.DB {
 // getCalendarStore returns the first store. A balance spans stores, so that store's time zone
 // dates all of it.
 func getCalendarStore(actor authz.Actor) authz.Store { return actor.BusinessStores[0] }
+
+func getToday(actor authz.Actor) time.Time { return getCalendarStore(actor).GetDate(actor.RequestTime) }
 
 func toCalendarDate(actor authz.Actor, instant *time.Time) *types.Date {
 	if instant == nil {

@@ -1,8 +1,6 @@
 package customer
 
 import (
-	"time"
-
 	"github.com/oapi-codegen/runtime/types"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
@@ -33,7 +31,7 @@ func setOpeningBalance(actor authz.Actor, customer *model.Customer, amount *mone
 	case date != nil:
 		customer.OpeningBalanceAt = new(store.GetDayStart(date.Time))
 	case customer.OpeningBalanceAt == nil:
-		customer.OpeningBalanceAt = new(store.GetDayStart(store.GetDate(actor.RequestTime)))
+		customer.OpeningBalanceAt = new(store.GetDayStart(getToday(actor)))
 	}
 	return nil
 }
@@ -52,7 +50,7 @@ func recordOpeningBalance(tx *gorm.DB, actor authz.Actor, customer model.Custome
 // correctOpeningBalance reverses the opening balance of previous on its own date and records that
 // of corrected, so that statements of past ranges are corrected too.
 func correctOpeningBalance(tx *gorm.DB, actor authz.Actor, previous, corrected model.Customer) error {
-	isSameTime := time.Time.Equal(lo.FromPtr(previous.OpeningBalanceAt), lo.FromPtr(corrected.OpeningBalanceAt))
+	isSameTime := lo.FromPtr(previous.OpeningBalanceAt).Equal(lo.FromPtr(corrected.OpeningBalanceAt))
 	if isSameTime && previous.OpeningBalance.Equal(corrected.OpeningBalance) {
 		return nil
 	}
