@@ -8,7 +8,7 @@ import { QUEUE_ENTRY_FORMAT } from './queueEntry';
 
 const toStorageError = cause => new ApiError({ code: 'storage_failed', cause });
 
-/** The stored half of the queue: one storage key per entry, written before memory changes. */
+/** The part of the queue that stores entries: one key each, written before memory changes. */
 export const QueueStorage = types
   .model('QueueStorage')
   .volatile(() => ({

@@ -102,6 +102,15 @@ describe('submitting a sale', () => {
     expect(getQueueKeys(storage)).toEqual([]);
   });
 
+  test('gives a second tap the same rejection', async () => {
+    const { stores } = await startApp({ responses: { 'POST /orders': rejectOrder } });
+    const request = buildOrderRequest(product);
+
+    const outcomes = await Promise.allSettled([request, request].map(stores.queue.submitOrder));
+
+    expect(outcomes).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+  });
+
   test('does not wait for a server that never answers', async () => {
     const { stores } = await startApp({ responses: { 'POST /orders': new Promise(() => {}) } });
 
@@ -239,6 +248,15 @@ describe("another member's entry", () => {
 
     expect(tokens).not.toContain('token-of-manager');
     expect(stores.queue).toMatchObject({ waitingCount: 1, ownEntryCount: 0 });
+  });
+
+  test("is left out of a manager's retry of all entries", async () => {
+    const { stores, server } = await startAppWithClerkSale('manager');
+    server.respond('POST /orders', acceptOrder);
+
+    await stores.queue.retryAllEntries();
+
+    expect(stores.queue.waitingCount).toBe(1);
   });
 
   test('can be submitted by the owner', async () => {

@@ -33,6 +33,9 @@ export const RootStore = types
     isReady: false,
   }))
   .views(self => ({
+    get canSynchronize() {
+      return self.isReady && self.connection.isOnline && self.connection.isInForeground;
+    },
     get client() {
       return getEnv(self).client;
     },

@@ -15,6 +15,9 @@ import { SETTINGS_VERSION } from './SettingsStore';
  * so that the stores also run in Node, against the real server.
  */
 export async function startRootStore(root, appState) {
+  // The one read that may fail: without the stored queue, new entries would be sent out of order.
+  await root.queue.start();
+
   const settings = persistSnapshot(root.settings, { key: 'settings', version: SETTINGS_VERSION });
   const session = persistSnapshot(root.session, { key: 'session', version: SESSION_VERSION });
   const disposers = [
@@ -26,7 +29,7 @@ export async function startRootStore(root, appState) {
     followLiveUpdates(root),
     preloadThumbnails(root),
   ];
-  await Promise.all([settings.restored, session.restored, root.queue.start()]);
+  await Promise.all([settings.restored, session.restored]);
 
   const sessionData = followSession(root);
   await sessionData.restored;

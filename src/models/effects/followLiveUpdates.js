@@ -12,7 +12,7 @@ const PROFILE_EVENT_KINDS = ['member', 'store'];
 
 /** Refetches on the server's live events while a member has the app open and online. */
 export function followLiveUpdates(root) {
-  const { connection, session } = root;
+  const { session } = root;
   const refreshData = throttle(root.refreshAfterWrite, REFRESH_INTERVAL_MS, { leading: false });
   const refreshOrders = throttle(root.todayOrders.refresh, ORDER_REFRESH_INTERVAL_MS);
   const refreshProfile = () => session.refresh().catch(noop);
@@ -28,8 +28,7 @@ export function followLiveUpdates(root) {
   }
 
   function getCredentials() {
-    const isActive = root.isReady && connection.isOnline && connection.isInForeground;
-    return isActive && session.member
+    return root.canSynchronize && session.member
       ? { serverAddress: session.serverAddress, token: session.token }
       : null;
   }

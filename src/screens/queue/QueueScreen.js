@@ -1,23 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, CardList, EmptyState, Screen } from '../../components';
+import { Banner, Button, CardList, EmptyState, Screen, showToast } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useRefresh } from '../../hooks/useRefresh';
+import { getErrorMessage } from '../../utils/errors';
 import { ConnectionBanner } from './ConnectionBanner';
 import { QueueRow } from './QueueRow';
 import { sortEntries } from './sortEntries';
 
 export const QueueScreen = observer(function QueueScreen() {
   const { t } = useTranslation('queue');
-  const { queue, synchronize } = useStores();
+  const { connection, queue, synchronize } = useStores();
   const { refresh, isRefreshing } = useRefresh(synchronize);
+  const retryAll = useMutation({
+    mutationFn: queue.retryAllEntries,
+    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+  });
+  const canRetry = connection.isOnline && queue.entries.some(queue.canSubmit);
   const count = queue.unreadableCount;
 
   return (
     <Screen
       title={t('title')}
       toolbar={<ConnectionBanner hasAction={false} />}
+      footer={
+        canRetry && (
+          <Button
+            icon="sync"
+            label={t('syncAll')}
+            isLoading={retryAll.isPending}
+            onPress={() => retryAll.mutate()}
+          />
+        )
+      }
       isScrollable={false}
     >
       <CardList

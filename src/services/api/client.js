@@ -4,26 +4,33 @@ import { ApiError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15000;
 
-const CODES_BY_STATUS = { 413: 'payload_too_large', 429: 'rate_limited' };
+// For an API error whose body was not parsed, because the request asked for a file.
+const CODES_BY_STATUS = {
+  400: 'invalid_request',
+  401: 'unauthenticated',
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'payload_too_large',
+  429: 'rate_limited',
+};
 
-function toApiError({ status, problem, data, originalError }) {
-  if (!status) {
-    const code = problem === TIMEOUT_ERROR ? 'timeout' : 'network_error';
-    return new ApiError({ code, cause: originalError });
-  }
+const hasContentType = ({ headers }, type) => headers?.['content-type']?.startsWith(type);
+
+function toApiError(response) {
+  const { status, problem, data, originalError } = response;
   if (data?.error?.code) {
     return new ApiError({ ...data.error, status });
   }
-  if (CODES_BY_STATUS[status]) {
+  // A reverse proxy enforces its own limit on body size.
+  if (CODES_BY_STATUS[status] && (hasContentType(response, 'application/json') || status === 413)) {
     return new ApiError({ code: CODES_BY_STATUS[status], status });
   }
-  // A proxy or a Wi-Fi sign-in page answered, so the API has neither accepted nor rejected it.
-  return new ApiError({ code: 'network_error', message: `HTTP ${status} is not from the API` });
+  // Nothing answered, or a proxy or a Wi-Fi sign-in page did: the API has not rejected the request.
+  const code = problem === TIMEOUT_ERROR ? 'timeout' : 'network_error';
+  return new ApiError({ code, message: `${code} (status ${status})`, cause: originalError });
 }
 
-function isApiSuccess({ ok, headers }) {
-  return ok && !headers?.['content-type']?.startsWith('text/html');
-}
+const isApiSuccess = response => response.ok && !hasContentType(response, 'text/html');
 
 /**
  * Creates the HTTP client. Each method resolves with the response body or throws an ApiError.

@@ -1,5 +1,9 @@
+import { range } from 'lodash';
+
+import { groupLinesByProduct } from '../../utils/sizeTables';
 import { renderDocument } from './document';
 import { html } from './html';
+import { renderSizeTable } from './parts';
 
 const render = options =>
   renderDocument({ title: 'Receipt', paperSize: 'a4', language: 'en', body: html``, ...options });
@@ -18,4 +22,15 @@ test('prints zero, but nothing for false or a missing value', () => {
 
 test('limits an 80 mm receipt to 72 mm of content', () => {
   expect(render({ paperSize: '80mm' })).toContain('max-width: 72mm');
+});
+
+test.each([
+  ['58mm', 2],
+  ['a4', 1],
+])('ten sizes on %s paper take %i tables', (paperSize, expectedCount) => {
+  const lines = range(36, 46).map(size => ({ product_id: 'shoe', color: 'Tan', size, qty: 1 }));
+
+  const markup = renderSizeTable(groupLinesByProduct(lines)[0], { paperSize }).toString();
+
+  expect(markup.match(/<table/g)).toHaveLength(expectedCount);
 });

@@ -1,5 +1,8 @@
+import { chunk, sumBy } from 'lodash';
+
 import { i18n } from '../../i18n';
 import { html } from './html';
+import { getPaper } from './paper';
 
 const EMPTY_CELL = '–';
 
@@ -23,18 +26,19 @@ export function renderStoreFooter({ receipt_footer: text }) {
   return text && html`<footer class="store-footer multiline">${text}</footer>`;
 }
 
-/** Renders one item of `groupLinesByProduct`, or nothing if it has neither colours nor sizes. */
-export function renderSizeTable({ sizes, rows }) {
+/** A row's total counts the sizes in its own block. */
+function renderSizeBlock(rows, sizes) {
   const hasColors = rows.some(row => row.color);
   const hasSizes = sizes.some(Boolean);
-  if (!hasColors && !hasSizes) {
-    return null;
+
+  function renderRow(row) {
+    const cells = row.cells.filter(cell => sizes.includes(cell.size));
+    return html`<tr>
+      ${hasColors && html`<td class="label">${row.color}</td>`}
+      ${hasSizes && cells.map(cell => html`<td>${cell.qty || EMPTY_CELL}</td>`)}
+      <td class="strong">${sumBy(cells, 'qty')}</td>
+    </tr>`;
   }
-  const renderRow = row => html`<tr>
-    ${hasColors && html`<td class="label">${row.color}</td>`}
-    ${hasSizes && row.cells.map(cell => html`<td>${cell.qty || EMPTY_CELL}</td>`)}
-    <td class="strong">${row.qty}</td>
-  </tr>`;
 
   return html`<table class="size-table">
     <thead>
@@ -48,6 +52,19 @@ export function renderSizeTable({ sizes, rows }) {
       ${rows.map(renderRow)}
     </tbody>
   </table>`;
+}
+
+/**
+ * Renders one item of `groupLinesByProduct`, or nothing if it has neither colours nor sizes. Sizes
+ * that do not fit across `paperSize` continue in another table.
+ */
+export function renderSizeTable({ sizes, rows }, { paperSize = 'a4' } = {}) {
+  if (!rows.some(row => row.color) && !sizes.some(Boolean)) {
+    return null;
+  }
+  const blockCount = Math.ceil(sizes.length / getPaper(paperSize).maxSizeCount);
+  const sizeBlocks = chunk(sizes, Math.ceil(sizes.length / blockCount));
+  return html`${sizeBlocks.map(blockSizes => renderSizeBlock(rows, blockSizes))}`;
 }
 
 export function renderSummaryRow(label, value, { isStrong = false } = {}) {
