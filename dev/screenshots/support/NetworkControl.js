@@ -1,18 +1,27 @@
 const { expect } = require('@playwright/test');
 
+// The app sends some requests only after an earlier one has been answered and stored.
+const QUIET_PERIOD_MS = 600;
+
 /** Forces the loading and error states of a screen, and tells when its requests have ended. */
 class NetworkControl {
   constructor(page) {
     this.page = page;
     this.pendingRequests = new Set();
+    this.lastActivityTime = Date.now();
     page.on('request', request => this.pendingRequests.add(request));
-    page.on('requestfinished', request => this.pendingRequests.delete(request));
-    page.on('requestfailed', request => this.pendingRequests.delete(request));
+    page.on('requestfinished', request => this.endRequest(request));
+    page.on('requestfailed', request => this.endRequest(request));
+  }
+
+  endRequest(request) {
+    this.pendingRequests.delete(request);
+    this.lastActivityTime = Date.now();
   }
 
   /** Requests whose path starts with `pathPrefix` get no answer. */
   stall(pathPrefix) {
-    return this.intercept(pathPrefix, route => this.pendingRequests.delete(route.request()));
+    return this.intercept(pathPrefix, route => this.endRequest(route.request()));
   }
 
   /** Requests whose path starts with `pathPrefix` get status 503. */
@@ -34,7 +43,10 @@ class NetworkControl {
   }
 
   async waitUntilIdle() {
-    await expect.poll(() => [...this.pendingRequests].map(request => request.url())).toEqual([]);
+    await expect(() => {
+      expect([...this.pendingRequests].map(request => request.url())).toEqual([]);
+      expect(Date.now() - this.lastActivityTime).toBeGreaterThan(QUIET_PERIOD_MS);
+    }).toPass({ intervals: [100], timeout: 30000 });
   }
 }
 

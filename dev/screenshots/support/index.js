@@ -43,7 +43,10 @@ async function captureSettledFrame(page, network) {
 function defineScene({ name, tag, role = 'owner' }, arrangeScene) {
   test(name, { tag }, async ({ app, page, network, t, demo, publicApi, photo }, testInfo) => {
     if (role) {
-      await app.signIn(DEMO_ACCOUNTS[role]);
+      await Promise.all([
+        page.waitForResponse(/\/sync\/products/),
+        app.signIn(DEMO_ACCOUNTS[role]),
+      ]);
       await network.waitUntilIdle();
     }
     await arrangeScene({ app, page, network, t, demo, publicApi, photo });
