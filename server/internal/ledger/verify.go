@@ -40,6 +40,38 @@ var verificationChecks = []verificationCheck{
 		SELECT id AS record_key, balance AS stored,
 			(SELECT coalesce(sum(amount), 0) FROM customer_entries WHERE customer_id = customers.id) AS recomputed
 		FROM customers WHERE business_id = @business`},
+	{"customer debts", `
+		SELECT id AS record_key, balance AS stored, opening_balance - opening_balance_paid +
+			(SELECT coalesce(sum(total - paid), 0) FROM sales_orders WHERE customer_id = customers.id AND status = 'open') AS recomputed
+		FROM customers WHERE business_id = @business`},
+	{"opening balance paid", `
+		SELECT id AS record_key, opening_balance_paid AS stored,
+			(SELECT coalesce(sum(payment_allocations.amount), 0) FROM payments JOIN payment_allocations ON payment_id = payments.id
+				WHERE customer_id = customers.id AND payment_allocations.order_id IS NULL) AS recomputed
+		FROM customers WHERE business_id = @business`},
+	{"order total", `
+		SELECT id AS record_key, total AS stored,
+			(SELECT coalesce(sum(amount), 0) FROM order_lines WHERE order_id = sales_orders.id) AS recomputed
+		FROM sales_orders WHERE business_id = @business`},
+	{"order paid", `
+		SELECT id AS record_key, paid AS stored,
+			(SELECT coalesce(sum(amount), 0) FROM payment_allocations WHERE order_id = sales_orders.id) AS recomputed
+		FROM sales_orders WHERE business_id = @business`},
+	{"store payments", `
+		SELECT id AS record_key,
+			(SELECT coalesce(sum(amount), 0) FROM cash_entries
+				WHERE store_id = stores.id AND kind IN ('sale_payment', 'debt_payment')) AS stored,
+			(SELECT coalesce(sum(amount), 0) FROM payments WHERE store_id = stores.id) AS recomputed
+		FROM stores WHERE business_id = @business`},
+	{"supplier balance", `
+		SELECT id AS record_key,
+			(SELECT coalesce(sum(amount), 0) FROM supplier_entries WHERE supplier_id = suppliers.id) AS stored,
+			(SELECT coalesce(sum((qty_received - qty_returned) * unit_cost), 0)
+				FROM purchase_orders JOIN purchase_lines ON po_id = purchase_orders.id WHERE supplier_id = suppliers.id) +
+			(SELECT coalesce(sum(amount), 0) FROM cash_entries
+				WHERE store_id IN (SELECT id FROM stores WHERE business_id = @business)
+					AND kind = 'supplier_payment' AND ref_id = suppliers.id) AS recomputed
+		FROM suppliers WHERE business_id = @business`},
 }
 
 // Verify recomputes every balance of a business from its ledger and returns the differences.

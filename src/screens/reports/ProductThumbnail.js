@@ -1,0 +1,10 @@
+import { observer } from 'mobx-react-lite';
+
+import { ProductPhoto } from '../../components';
+import { useStores } from '../../context/StoresContext';
+
+/** The cover photo of a product that a report names only by ID. */
+export const ProductThumbnail = observer(function ProductThumbnail({ productId, size = 44 }) {
+  const { catalog } = useStores();
+  return <ProductPhoto path={catalog.getProduct(productId)?.thumbnail_paths[0]} size={size} />;
+});
