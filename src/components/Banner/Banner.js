@@ -14,6 +14,31 @@ const DEFAULT_ICONS = {
   inverse: 'information-outline',
 };
 
+/** Without `onPress` it is only a label, for a banner inside a row that is itself the button. */
+function BannerAction({ label, color, onPress }) {
+  const content = (
+    <>
+      <Text variant="bodySmall" weight="semibold" color={color}>
+        {label}
+      </Text>
+      <Icon name="chevron-right" size={18} color={color} />
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      hitSlop={spacing.lg}
+      style={styles.action}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.action}>{content}</View>
+  );
+}
+
 /** `icon={null}` omits the tone's default icon. */
 export function Banner({
   title,
@@ -45,17 +70,7 @@ export function Banner({
         {message}
       </Text>
       {actionLabel ? (
-        <Touchable
-          aria-label={actionLabel}
-          onPress={() => onAction()}
-          hitSlop={spacing.lg}
-          style={styles.action}
-        >
-          <Text variant="bodySmall" weight="semibold" color={foreground}>
-            {actionLabel}
-          </Text>
-          <Icon name="chevron-right" size={18} color={foreground} />
-        </Touchable>
+        <BannerAction label={actionLabel} color={foreground} onPress={onAction} />
       ) : null}
     </View>
   );
