@@ -17,6 +17,7 @@ import { FieldFrame } from './FieldFrame';
 export function TextField({
   label,
   value,
+  placeholder,
   error,
   helper,
   icon,
@@ -51,6 +52,7 @@ export function TextField({
       ) : null}
       <NativeTextInput
         {...nativeProps}
+        placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         style={[
           nativeProps.style,
