@@ -1,5 +1,8 @@
 const { scene, stateScene } = require('./support');
 
+// A click that a closing sheet intercepts is retried after scrolling, which would move the grid.
+const waitForSheetToClose = app => app.page.getByRole('dialog').waitFor({ state: 'detached' });
+
 /** Adds one size run of each of `colors`, leaving the quantity grid open. */
 async function addSizeRuns({ app, t }, code, colors) {
   await app.getByTestId(`tile-${code}`).click();
@@ -11,6 +14,7 @@ async function addSizeRuns({ app, t }, code, colors) {
 async function chooseCustomer({ app }, name) {
   await app.getByTestId('customer-select').click();
   await app.getButton(name).click();
+  await waitForSheetToClose(app);
 }
 
 async function fillWholesaleCart(context, customerName = 'Maya Boutique') {
@@ -22,6 +26,7 @@ async function fillWholesaleCart(context, customerName = 'Maya Boutique') {
   ]) {
     await addSizeRuns(context, code, colors);
     await context.app.getByTestId('grid-done').click();
+    await waitForSheetToClose(context.app);
   }
 }
 
@@ -71,7 +76,6 @@ scene('held', async context => {
     await app.getByText(t('sell:held.hold')).click();
   }
   await app.open('HeldCarts');
-  await app.getByText(t('sell:held.confirmation')).waitFor({ state: 'attached' });
 });
 
 stateScene('split-payment', async context => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../context/FormatContext';
@@ -13,14 +13,20 @@ export function AmountField({ value = '', onChange, error, onFocus, onBlur, ...f
   const { t } = useTranslation('common');
   const { decimals, formatMoney, formatAmountInput, parseAmount } = useFormat();
   const [isFocused, setIsFocused] = useState(false);
+  const [isSelectingAll, setIsSelectingAll] = useState(false);
   const [draft, setDraft] = useState(null);
   const isDraftShown = draft?.amount === value && (isFocused || value === null);
   const formatValue = isFocused ? formatAmountInput : formatMoney;
   const valueText = value ? formatValue(value) : '';
+  const text = isDraftShown ? draft.text : valueText;
 
-  const changeText = text => {
-    const amount = text.trim() === '' ? '' : parseAmount(text);
-    setDraft({ text, amount });
+  // Focusing removes the currency format, which discards the platform's own select-on-focus. The
+  // selection is therefore controlled for that one render.
+  useEffect(() => setIsSelectingAll(false), [isSelectingAll]);
+
+  const changeText = typedText => {
+    const amount = typedText.trim() === '' ? '' : parseAmount(typedText);
+    setDraft({ text: typedText, amount });
     onChange(amount);
   };
 
@@ -31,11 +37,13 @@ export function AmountField({ value = '', onChange, error, onFocus, onBlur, ...f
       selectTextOnFocus
       maxLength={24}
       {...fieldProps}
-      value={isDraftShown ? draft.text : valueText}
+      value={text}
+      selection={isSelectingAll ? { start: 0, end: text.length } : undefined}
       error={error || (value === null && !isFocused ? t('validation.amount') : undefined)}
       onChangeText={changeText}
       onFocus={event => {
         setIsFocused(true);
+        setIsSelectingAll(true);
         onFocus?.(event);
       }}
       onBlur={event => {

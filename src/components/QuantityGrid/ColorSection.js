@@ -87,7 +87,7 @@ export const ColorSection = memo(function ColorSection({
   return (
     <Column gap={CELL_GAP}>
       {hasHeader ? (
-        <Row style={[styles.header, styles.expandedHeader]}>
+        <Row style={styles.header}>
           <ColorTitle color={color} unitCount={unitCount} />
           {hasSizeRuns && cells.length > 1 ? (
             <SizeRunControl color={color} runCount={runs.runCount} onChange={changeRunCount} />
@@ -110,6 +110,5 @@ isEqual);
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  expandedHeader: { marginBottom: -2 },
   color: { flexShrink: 1 },
 });

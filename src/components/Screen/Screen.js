@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 
 import { makeStyles, sizes, spacing, useLayout, useTheme } from '../../theme';
 import { ActionBar } from '../ActionBar/ActionBar';
 import { AppBar } from '../AppBar/AppBar';
+import { Divider } from '../Layout/Layout';
 import { HasFooterContext, InsideScreenContext, useScreenInsets } from './useScreenInsets';
 
 /**
@@ -31,12 +33,15 @@ export function Screen({
   const { colors } = useTheme();
   const { margin, gap } = useLayout();
   const insets = useScreenInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const widthStyle = !isFullWidth && styles.centered;
   const bottomPadding = (fab ? sizes.floatingClearance : spacing.lg) + (footer ? 0 : insets.bottom);
 
   const content = isScrollable ? (
     <ScrollView
       ref={scrollRef}
+      onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
+      scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (
@@ -84,6 +89,7 @@ export function Screen({
         <HasFooterContext.Provider value={Boolean(footer)}>
           <View style={styles.fill}>
             {content}
+            {isScrolled && title ? <Divider style={styles.scrollEdge} /> : null}
             {fab}
           </View>
         </HasFooterContext.Provider>
@@ -98,5 +104,6 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   centered: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   toolbar: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
   scrollContent: { flexGrow: 1, paddingTop: spacing.xs },
 }));

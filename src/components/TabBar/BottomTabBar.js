@@ -10,10 +10,7 @@ export function BottomTabBar({ items, activeKey, onSelect }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
-    >
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       {items.map(item => (
         <TabItem
           key={item.key}

@@ -41,7 +41,7 @@ export function PriceEditor({ label, caption, price, onChange, children }) {
             value={invalidEntry ? invalidEntry.amount : price}
             onChange={changeAmount}
             onBlur={() => setInvalidEntry(null)}
-            style={{ width: Math.max(92, 28 + 10 * formatMoney(price || 0).length) }}
+            style={{ width: Math.max(84, 24 + 10 * formatMoney(price || 0).length) }}
             testID="unit-price"
           />
         ) : (

@@ -99,7 +99,7 @@ export const CheckoutScreen = observer(function CheckoutScreen({ navigation }) {
 const styles = StyleSheet.create({
   totals: { paddingVertical: 10 },
   discountLabel: { paddingTop: spacing.md },
-  discountField: { width: 152 },
+  discountField: { width: 140 },
   payment: { paddingBottom: spacing.sm },
   locked: { pointerEvents: 'none' },
 });
