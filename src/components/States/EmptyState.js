@@ -27,8 +27,8 @@ function StateMessage({
       {illustration}
       <View style={styles.texts}>
         {title ? (
-          <Text role="heading" variant="titleLarge" align="center" style={styles.title}>
-            {title}
+          <Text role="heading" variant="titleLarge" align="center">
+            {title.replace(' – ', ' –\n')}
           </Text>
         ) : null}
         {message ? (
@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     paddingHorizontal: spacing.lg,
   },
-  texts: { maxWidth: 300, alignItems: 'center', gap: spacing.sm },
-  title: { maxWidth: 260 },
+  texts: { maxWidth: 320, alignItems: 'center', gap: spacing.sm },
   action: { minWidth: 220 },
 });

@@ -7,6 +7,9 @@ import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 
+// Clears the tab bar with the cart bar above it, and an ActionBar with two rows.
+const BOTTOM_OFFSET = 140;
+
 const TONE_ICONS = {
   success: 'check-circle',
   warning: 'alert',
@@ -39,11 +42,12 @@ const toastConfig = {
 /** Draws the messages of `showToast`. Render it once, above the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   toast: {
+    pointerEvents: 'none',
     maxWidth: sizes.dialogWidth,
     marginHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -112,7 +112,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   titleRow: {
-    minHeight: 56,
+    minHeight: 60,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     paddingTop: spacing.xs,

@@ -71,7 +71,7 @@ export const PaymentFields = observer(function PaymentFields({ isCompact }) {
   const payableDebt = minAmount(current.settlement.excess, current.previousBalance);
 
   return (
-    <Column gap={spacing.md}>
+    <Column gap={spacing.lg}>
       {current.payments.map((payment, index) => (
         <PaymentRow key={payment.clientUuid} index={index} isCompact={isCompact} />
       ))}
@@ -105,7 +105,7 @@ export const SplitPaymentButton = observer(function SplitPaymentButton() {
 const styles = StyleSheet.create({
   debtOption: {
     minHeight: 44,
-    marginVertical: -spacing.xs,
+    marginTop: -spacing.sm,
     paddingVertical: 0,
     paddingHorizontal: 0,
   },
