@@ -26,6 +26,7 @@ export { DateRangeSheet } from './Date/DateRangeSheet';
 export { DateStepper } from './Date/DateStepper';
 export { AmountField } from './Field/AmountField';
 export { FieldFrame } from './Field/FieldFrame';
+export { Fieldset } from './Field/Fieldset';
 export {
   FormAmountField,
   FormDateField,
@@ -72,6 +73,7 @@ export { StackedBar } from './StackedBar/StackedBar';
 export { EmptyState, ErrorState, OfflineState } from './States/EmptyState';
 export { QueryState } from './States/QueryState';
 export { Stepper } from './Stepper/Stepper';
+export { Figure } from './SummaryRow/Figure';
 export { MetricRow } from './SummaryRow/MetricRow';
 export { SummaryRow } from './SummaryRow/SummaryRow';
 export { BottomTabBar } from './TabBar/BottomTabBar';

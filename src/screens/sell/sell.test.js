@@ -48,6 +48,25 @@ describe('the Sell tab', () => {
     expect(stores.cart.current.quantities).toEqual({ [hoodie.variants[1].id]: 1 });
   });
 
+  test("a cell tap renders no other product's tile", async () => {
+    const CachedImage = jest.fn(() => null);
+    await renderScreen(SellScreen, {
+      ...shop,
+      products: shop.products.map(product => ({
+        ...product,
+        thumbnail_paths: [`/${product.code}`],
+      })),
+      prepare: ({ deviceAdapters }) => Object.assign(deviceAdapters, { CachedImage }),
+    });
+    fireEvent.press(screen.getByTestId('tile-HD-204'));
+    CachedImage.mockClear();
+
+    fireEvent.press(screen.getByTestId('cell-Sage M'));
+
+    const renderedUris = new Set(CachedImage.mock.calls.map(([props]) => props.uri));
+    expect([...renderedUris]).toEqual(['https://shop.test/HD-204']);
+  });
+
   test('filters the grid without regard to accents', async () => {
     await renderScreen(SellScreen, shop);
 
