@@ -142,3 +142,27 @@ func TestCustomerSyncReturnsOnlyWhatChanged(t *testing.T) {
 
 	assert.Equal(t, []api.Customer{updated}, changes.Items)
 }
+
+func TestPartlySettledOpeningBalanceCannotBeChanged(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	customer := createCustomer(shop, apitest.JSON{"opening_balance": "500"})
+	payDebt(shop, customer.ID, "1")
+
+	response := shop.Patch("/customers/"+customer.ID.String(), apitest.JSON{"opening_balance": "50"})
+
+	response.RequireError(http.StatusConflict, api.ErrorCodeInvalidState)
+}
+
+func TestClerkCannotSetAnOpeningBalanceOrACreditLimit(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	clerk, customerPath := addClerk(shop), "/customers/"+createCustomer(shop).ID.String()
+
+	for _, field := range []string{"opening_balance", "credit_limit"} {
+		request := apitest.JSON{"name": "Lee", "tier": "retail", field: "50"}
+		clerk.Post("/customers", request).RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+		clerk.Patch(customerPath, request).RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+	}
+	assert.Equal(t, []string{"Maya Boutique"}, listCustomerNames(shop, ""))
+}

@@ -18,3 +18,5 @@ func buildExpenseRequest(shop *apitest.Shop, amount string, overrides ...apitest
 func createExpense(shop *apitest.Shop, amount string, overrides ...apitest.JSON) api.Expense {
 	return apitest.Decode[api.Expense](shop.Post("/expenses", buildExpenseRequest(shop, amount, overrides...)))
 }
+
+func getExpensePath(expense api.Expense) string { return "/expenses/" + expense.ID.String() }
