@@ -13,7 +13,8 @@ function createApiClient(serverUrl, headers = {}) {
       body: isJson ? JSON.stringify(body) : body,
     });
     const text = await response.text();
-    const result = response.headers.get('Content-Type')?.includes('json') ? JSON.parse(text) : text;
+    const hasJsonBody = text !== '' && response.headers.get('Content-Type')?.includes('json');
+    const result = hasJsonBody ? JSON.parse(text) : text;
     if (!response.ok) {
       const error = new Error(`${method} ${path} returned status ${response.status}: ${text}`);
       throw Object.assign(error, { status: response.status, code: result.error?.code });
