@@ -289,13 +289,14 @@ components:
     StockValueReport:
       description: Totals count positive stock only. The values need view_cost.
       type: object
-      required: [unit_count, in_transit_unit_count, negative_variant_count]
+      required: [unit_count, in_transit_unit_count, negative_variant_count, most_stocked_product_ids]
       properties:
         unit_count: { type: integer }
         stock_value: { $ref: '#/components/schemas/Money' }
         in_transit_unit_count: { type: integer }
         in_transit_value: { $ref: '#/components/schemas/Money' }
         negative_variant_count: { type: integer }
+        most_stocked_product_ids: { type: array, items: { type: string, format: uuid } }
     NegativeStock:
       type: object
       required: [store_id, product_id, variant_id, code, name, color, size, qty]

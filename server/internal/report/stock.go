@@ -24,7 +24,8 @@ const stockValueSQL = `
 		FROM transfers JOIN transfer_lines ON transfer_id = transfers.id JOIN products ON products.id = product_id
 		WHERE transfers.business_id = @business AND status = 'sent' AND (from_store = ANY(@stores) OR to_store = ANY(@stores))
 	)
-	SELECT * FROM on_hand, in_transit`
+	SELECT *, ARRAY(SELECT product_id FROM product_stock WHERE qty > 0 ORDER BY qty DESC, product_id LIMIT 4)
+	FROM on_hand, in_transit`
 
 // GetStockValue returns positive stock and its value at cost. Stock in transit is in no store, so
 // it counts in the totals only for the whole business.
@@ -36,7 +37,8 @@ func GetStockValue(db *gorm.DB, actor authz.Actor, params api.GetStockValueParam
 	var report api.StockValueReport
 	var value, inTransitValue money.Amount
 	err = db.Raw(stockValueSQL, map[string]any{"stores": getStoreIDs(stores), "business": actor.BusinessID}).Row().
-		Scan(&report.UnitCount, &value, &report.NegativeVariantCount, &report.InTransitUnitCount, &inTransitValue)
+		Scan(&report.UnitCount, &value, &report.NegativeVariantCount, &report.InTransitUnitCount, &inTransitValue,
+			(*database.UUIDArray)(&report.MostStockedProductIDs))
 	if err != nil {
 		return api.StockValueReport{}, fmt.Errorf("sum stock value: %w", err)
 	}

@@ -28,6 +28,7 @@ const responses = {
   'GET /reports/best-sellers': { items: [], next_cursor: null },
   'GET /reports/stock-value': {
     unit_count: 8,
+    most_stocked_product_ids: [],
     in_transit_unit_count: 0,
     negative_variant_count: 0,
   },

@@ -49,9 +49,10 @@ export function getTrendScope({ kind, startDate, endDate }, leadingDayCount) {
   };
 }
 
-export function formatPeriod({ kind, startDate, endDate }, { formatDate, formatDateRange }) {
+export function formatPeriod({ kind, startDate, endDate }, { formatDate }) {
   if (kind === 'day' || kind === 'month') {
     return formatDate(startDate, kind === 'day' ? 'weekday' : 'month');
   }
-  return formatDateRange(startDate, endDate);
+  // Without years, so that the label fits beside the store's name. The chart gives the full dates.
+  return `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
 }

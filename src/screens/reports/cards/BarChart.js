@@ -1,7 +1,7 @@
 import { clamp } from 'lodash';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useFormat } from '../../../context/FormatContext';
 import { fonts, useLayout, useTheme } from '../../../theme';
@@ -47,6 +47,8 @@ export function BarChart({ bars, selectedIndex, onSelect }) {
   const ticks = minimum < 0 ? [0, maximum] : [0, maximum / 2, maximum];
   const selectedBar = bars[selectedIndex];
   const valueInset = (selectedBar.formattedValue.length * VALUE_CHARACTER_WIDTH) / 2;
+  const valueX = clamp(getCenterX(selectedIndex), AXIS_WIDTH + valueInset, width - valueInset);
+  const valueY = getY(Math.max(selectedBar.value, 0)) - 6;
 
   const renderTick = tick => (
     <G key={tick}>
@@ -87,13 +89,15 @@ export function BarChart({ bars, selectedIndex, onSelect }) {
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {ticks.map(renderTick)}
           {bars.map(renderBar)}
-          <ChartText
-            x={clamp(getCenterX(selectedIndex), AXIS_WIDTH + valueInset, width - valueInset)}
-            y={getY(Math.max(selectedBar.value, 0)) - 6}
-            textAnchor="middle"
-            isStrong
-            color={colors.text}
-          >
+          <Rect
+            x={valueX - valueInset}
+            y={valueY - 12}
+            width={2 * valueInset}
+            height={16}
+            rx={4}
+            fill={colors.surface}
+          />
+          <ChartText x={valueX} y={valueY} textAnchor="middle" isStrong color={colors.text}>
             {selectedBar.formattedValue}
           </ChartText>
         </Svg>

@@ -5,8 +5,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Column, Row, StatusBadge, Text } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
-import { makeStyles, radii, spacing, useTheme } from '../../../theme';
-import { isPositiveAmount } from '../../../utils/money';
+import { makeStyles, radii, spacing, useLayout, useTheme } from '../../../theme';
+import { isPositiveAmount, negateAmount } from '../../../utils/money';
 
 function Gradient() {
   const [startColor, endColor] = useTheme().colors.heroGradient;
@@ -45,6 +45,32 @@ function ChangeBadge({ netSales, previousNetSales, periodKind }) {
   );
 }
 
+function SalesBreakdown({ report }) {
+  const { t } = useTranslation('reports');
+  const { formatMoney } = useFormat();
+  const sales = formatMoney(report.sales_amount);
+
+  if (useLayout().isPhone) {
+    return (
+      <Text variant="bodySmall" color="onPrimary">
+        {t('hero.breakdown', { sales, returns: formatMoney(report.returns_amount) })}
+      </Text>
+    );
+  }
+  const rows = [
+    { label: t('hero.sales'), value: sales },
+    { label: t('hero.returns'), value: formatMoney(negateAmount(report.returns_amount)) },
+  ];
+  return rows.map(({ label, value }) => (
+    <Row key={label} accessible justify="space-between">
+      <Text color="onPrimary">{label}</Text>
+      <Text weight="medium" color="onPrimary" isNumeric>
+        {value}
+      </Text>
+    </Row>
+  ));
+}
+
 function Metric({ label, value }) {
   return (
     <Column accessible>
@@ -81,12 +107,9 @@ export function HeroCard({ report, previousReport, period }) {
       <Text variant={netSales.length > 13 ? 'headline' : 'display'} color="onPrimary" isNumeric>
         {netSales}
       </Text>
-      <Text variant="bodySmall" color="onPrimary" style={styles.breakdown}>
-        {t('hero.breakdown', {
-          sales: formatMoney(report.sales_amount),
-          returns: formatMoney(report.returns_amount),
-        })}
-      </Text>
+      <View style={styles.breakdown}>
+        <SalesBreakdown report={report} />
+      </View>
       <View style={styles.divider} />
       <Row justify="space-between" isWrapping style={styles.metrics}>
         <Metric label={t('hero.orders')} value={formatNumber(report.order_count)} />
@@ -107,7 +130,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.heroGradient[0],
   },
-  breakdown: { flexGrow: 1 },
+  breakdown: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   divider: {
     height: 1,
     marginVertical: spacing.md,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SummaryRow } from '../../../components';
+import { Row, SummaryRow } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
+import { ProductThumbnail } from '../ProductThumbnail';
 import { CardLink, ReportCard } from './ReportCard';
 
 /** Without view_cost, `stock` has no values and the card shows unit counts. */
@@ -32,6 +33,11 @@ export function StockValueCard({ stock, storeId }) {
         </>
       }
     >
+      <Row>
+        {stock.most_stocked_product_ids.map(productId => (
+          <ProductThumbnail key={productId} productId={productId} size={56} />
+        ))}
+      </Row>
       {stock.in_transit_unit_count > 0 ? (
         <SummaryRow
           label={storeId ? t('stock.inTransitExcluded') : t('stock.inTransitIncluded')}
