@@ -211,6 +211,70 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Store' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      summary: List the audit log of the accessible stores and of the business as a whole
+      tags: [audit]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - { name: member, in: query, schema: { type: string, format: uuid } }
+        - { name: ref_type, in: query, schema: { $ref: '#/components/schemas/DocumentType' } }
+        - $ref: '#/components/parameters/OptionalStartDate'
+        - $ref: '#/components/parameters/OptionalEndDate'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The entries, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntryList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rejected-requests:
+    post:
+      operationId: reportRejectedRequest
+      summary: Record in the audit log that an entry of a device's queue was rejected
+      description: |
+        Access to `store_id` is not required, because losing it is one cause of a rejection.
+      tags: [audit]
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportRejectedRequest' } } }
+      responses:
+        '204':
+          description: The report is recorded. A repeat changes nothing.
+        default: { $ref: '#/components/responses/Error' }
+  /feedback:
+    post:
+      operationId: createFeedback
+      summary: Store feedback and mail it to support
+      tags: [feedback]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateFeedbackRequest' } } }
+      responses:
+        '201':
+          description: The feedback.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Feedback' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /events:
+    get:
+      operationId: streamEvents
+      summary: Receive live events over a WebSocket
+      description: |
+        The client sends `{"token": "..."}` within 5 seconds. The server answers `{"ready": true}` and
+        then sends each `Event` that the member may see. It sends `ready` again whenever events may
+        have been missed, and closes with code 1008 when the token or the membership ends.
+      tags: [events]
+      x-access: public
+      security: []
+      responses:
+        '101':
+          description: The connection is a WebSocket.
+        default: { $ref: '#/components/responses/Error' }
+
   /cash-entries:
     get:
       operationId: listCashEntries
@@ -456,6 +520,89 @@ paths:
         '200':
           description: The moves of an earlier request with this client_uuid.
           content: { application/json: { schema: { $ref: '#/components/schemas/StockAdjustment' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/reset-code:
+    post:
+      operationId: sendResetCode
+      summary: Mail a password reset code
+      tags: [accounts]
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SendResetCodeRequest' } } }
+      responses:
+        '204':
+          description: The same whether or not the account exists or has an e-mail address.
+        default: { $ref: '#/components/responses/Error' }
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with a reset code, revoking every earlier token
+      tags: [accounts]
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResetPasswordRequest' } } }
+      responses:
+        '200':
+          description: A new session. A wrong code and an unknown account both give 400.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Change the caller's password, revoking their other sessions
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ChangePasswordRequest' } } }
+      responses:
+        '204':
+          description: The password has changed.
+        default: { $ref: '#/components/responses/Error' }
+  /me/recovery-email:
+    put:
+      operationId: setRecoveryEmail
+      summary: Set the address to which reset codes are sent
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SetRecoveryEmailRequest' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/delete:
+    post:
+      operationId: deleteAccount
+      summary: Anonymize the caller's account and, for an owner, delete the business
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteAccountRequest' } } }
+      responses:
+        '204':
+          description: The account is gone. An owner gets 409 without `delete_business`.
+        default: { $ref: '#/components/responses/Error' }
+  /staff/{id}/reset-code:
+    post:
+      operationId: issueResetCode
+      summary: Issue a password reset code for an active member
+      tags: [staff]
+      x-access: owner
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '201':
+          description: The code, which replaces any earlier one.
+          content: { application/json: { schema: { $ref: '#/components/schemas/IssuedResetCode' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /customers:
@@ -2024,6 +2171,78 @@ components:
         receipt_header: { type: string, maxLength: 500 }
         receipt_footer: { type: string, maxLength: 500 }
 
+    AuditEntry:
+      type: object
+      required: [id, action, ref_type, ref_id, details, occurred_at, created_by, created_by_name]
+      properties:
+        id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        action: { type: string, description: 'Such as `order_voided`.' }
+        ref_type: { $ref: '#/components/schemas/DocumentType' }
+        ref_id: { type: string, format: uuid }
+        member_name: { type: string, description: The name of the member that `ref_id` identifies. }
+        details:
+          description: Values that depend on `action`. Costs are absent without `view_cost`.
+          type: object
+          additionalProperties: true
+        occurred_at: { type: string, format: date-time }
+        created_by: { type: string, format: uuid }
+        created_by_name: { type: string }
+    AuditEntryList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ReportRejectedRequest:
+      type: object
+      required: [client_uuid, kind, error_code, request]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        kind: { type: string, minLength: 1, maxLength: 40, description: 'Such as `order`.' }
+        error_code: { type: string, minLength: 1, maxLength: 40 }
+        request: { $ref: '#/components/schemas/RejectedRequest' }
+    RejectedRequest:
+      description: The recorded fields of a rejected request. Its values need not be in range.
+      type: object
+      properties:
+        customer_id: { type: string, format: uuid }
+        name: { type: string, maxLength: 1000 }
+        lines: { type: array, maxItems: 10000, items: { $ref: '#/components/schemas/RejectedLine' } }
+        discount: { type: string, maxLength: 40 }
+        payments: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/RejectedPayment' } }
+        amount: { type: string, maxLength: 40 }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        sold_at: { type: string, format: date-time }
+        paid_at: { type: string, format: date-time }
+    RejectedLine:
+      type: object
+      required: [variant_id, qty]
+      properties:
+        variant_id: { type: string, format: uuid }
+        qty: { type: integer }
+        unit_price: { type: string, maxLength: 40 }
+    RejectedPayment:
+      type: object
+      required: [amount, method]
+      properties:
+        amount: { type: string, maxLength: 40 }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+    CreateFeedbackRequest:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 5000 }
+    Feedback:
+      type: object
+      required: [id, user_id, text, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        user_id: { type: string, format: uuid }
+        text: { type: string }
+        created_at: { type: string, format: date-time }
+
     CashEntry:
       description: '`amount` is negative for money that left. `running_balance` is set in the journal.'
       type: object
@@ -2294,6 +2513,46 @@ components:
       properties:
         id: { type: string, format: uuid }
         items: { type: array, items: { $ref: '#/components/schemas/StockMove' } }
+
+    SendResetCodeRequest:
+      type: object
+      required: [login_identifier]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        region: { $ref: '#/components/schemas/Region' }
+        language: { $ref: '#/components/schemas/Language' }
+    ResetPasswordRequest:
+      type: object
+      required: [login_identifier, reset_code, new_password]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        region: { $ref: '#/components/schemas/Region' }
+        reset_code: { type: string, minLength: 1, maxLength: 40 }
+        new_password: { type: string, minLength: 8, maxLength: 72 }
+    ChangePasswordRequest:
+      type: object
+      required: [password, new_password]
+      properties:
+        password: { type: string, maxLength: 1000 }
+        new_password: { type: string, minLength: 8, maxLength: 72 }
+    SetRecoveryEmailRequest:
+      type: object
+      required: [password, recovery_email]
+      properties:
+        password: { type: string, maxLength: 1000 }
+        recovery_email: { type: string, maxLength: 254, description: Empty removes the address. }
+    DeleteAccountRequest:
+      type: object
+      required: [password]
+      properties:
+        password: { type: string, maxLength: 1000 }
+        delete_business: { type: boolean }
+    IssuedResetCode:
+      type: object
+      required: [reset_code, expires_at]
+      properties:
+        reset_code: { type: string }
+        expires_at: { type: string, format: date-time }
 
     Customer:
       type: object

@@ -1,11 +1,16 @@
 package test
 
 import (
+	"net/http"
+	"testing"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/authz"
+	"sizerun.app/server/internal/config"
 	"sizerun.app/server/test/apitest"
 )
 
@@ -52,3 +57,49 @@ func signUpWithCode(server *apitest.Server, loginIdentifier, inviteCode string) 
 
 // generatePhoneNumber returns a random Chinese mobile number in E.164.
 func generatePhoneNumber() string { return "+86138" + lo.RandomString(8, lo.NumbersCharset) }
+
+func signIn(server *apitest.Server, loginIdentifier, password string) *apitest.Response {
+	return server.NewClient("").Post("/auth/login", apitest.JSON{"login_identifier": loginIdentifier, "password": password})
+}
+
+// inviteClerk invites loginIdentifier to the shop's first store, on behalf of inviter.
+func inviteClerk(shop *apitest.Shop, inviter *apitest.Client, loginIdentifier string) api.Invite {
+	shop.T.Helper()
+	return apitest.Decode[api.Invite](inviter.Post("/staff/invite", apitest.JSON{
+		"login_identifier": loginIdentifier, "role": api.RoleClerk, "store_ids": []uuid.UUID{shop.Store.ID},
+	}))
+}
+
+func updateMember(editor *apitest.Client, member api.Member, changes apitest.JSON) *apitest.Response {
+	return editor.Patch("/staff/"+member.ID.String(), changes)
+}
+
+func deactivateMember(shop *apitest.Shop, member api.Member) {
+	shop.T.Helper()
+	updateMember(shop.Client, member, apitest.JSON{"active": false}).RequireStatus(http.StatusOK)
+}
+
+func issueResetCode(shop *apitest.Shop, member api.Member) string {
+	shop.T.Helper()
+	return apitest.Decode[api.IssuedResetCode](shop.Post("/staff/"+member.ID.String()+"/reset-code", nil)).ResetCode
+}
+
+const newPassword = "a different password"
+
+func resetPassword(server *apitest.Server, loginIdentifier, resetCode string) *apitest.Response {
+	return server.NewClient("").Post("/auth/reset-password", apitest.JSON{
+		"login_identifier": loginIdentifier, "reset_code": resetCode, "new_password": newPassword,
+	})
+}
+
+// requireRefusedField stops the test unless response is a 400 that names only field.
+func requireRefusedField(t *testing.T, response *apitest.Response, field string) {
+	t.Helper()
+	refusal := response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+	require.Equal(t, []api.ErrorDetail{{Field: &field}}, refusal.Details)
+}
+
+// withRedisURL is a server option.
+func withRedisURL(redisURL string) func(*config.Config) {
+	return func(settings *config.Config) { settings.RedisURL = redisURL }
+}

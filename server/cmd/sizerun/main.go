@@ -23,6 +23,7 @@ var subcommands = map[string]func(ctx context.Context, arguments []string) error
 	"serve":          runServe,
 	"migrate":        runMigrate,
 	"verify-ledgers": runVerifyLedgers,
+	"reset-password": runResetPassword,
 }
 
 func main() {

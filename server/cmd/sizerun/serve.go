@@ -12,7 +12,7 @@ import (
 	"sizerun.app/server/internal/config"
 	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/httpapi"
-	"sizerun.app/server/internal/realtime"
+	"sizerun.app/server/internal/jobs"
 )
 
 const shutdownTimeout = 20 * time.Second
@@ -26,14 +26,22 @@ func runServe(ctx context.Context, _ []string) error {
 	if err != nil {
 		return err
 	}
-	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	redis.SetLogger(redisLogger{})
+	redisClient, err := settings.OpenRedis()
 	if err != nil {
-		return fmt.Errorf("REDIS_URL: %w", err)
+		return err
 	}
-	broker := realtime.NewBroker(redis.NewClient(redisOptions))
-	go broker.Run(ctx)
+	if settings.IsMailEnabled() {
+		stopWorker, err := jobs.StartWorker(settings, db, redisClient)
+		if err != nil {
+			return err
+		}
+		defer stopWorker()
+	}
+	server := httpapi.NewServer(settings, db, redisClient, time.Now)
+	go server.Broker.Run(ctx)
 
-	router, err := httpapi.NewRouter(&httpapi.Server{Config: settings, DB: db, Broker: broker, Clock: time.Now})
+	router, err := httpapi.NewRouter(server)
 	if err != nil {
 		return err
 	}
@@ -61,4 +69,11 @@ func serveUntilDone(ctx context.Context, server *http.Server) error {
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
 	}
+}
+
+// redisLogger sends go-redis's messages to the structured log.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	slog.WarnContext(ctx, fmt.Sprintf(format, arguments...))
 }

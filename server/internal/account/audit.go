@@ -10,4 +10,6 @@ const (
 	actionMemberAccessChanged = "member_access_changed"
 	actionMemberDeactivated   = "member_deactivated"
 	actionMemberReactivated   = "member_reactivated"
+	actionAccountDeleted      = "account_deleted"
+	actionResetCodeIssued     = "reset_code_issued"
 )

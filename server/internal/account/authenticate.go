@@ -20,6 +20,7 @@ const lastSyncedResolution = time.Minute
 // actorRow is a session joined to its active membership, once for each store of the business.
 type actorRow struct {
 	UserID     uuid.UUID
+	UserName   string
 	MemberID   uuid.UUID
 	BusinessID uuid.UUID
 	model.Access
@@ -42,10 +43,12 @@ func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) 
 	}
 	var rows []actorRow
 	err = db.Raw(`
-		SELECT sessions.user_id, members.id AS member_id, members.business_id, role, store_ids, permissions,
+		SELECT sessions.user_id, COALESCE(NULLIF(users.name, ''), users.login_identifier) AS user_name,
+			members.id AS member_id, members.business_id, role, store_ids, permissions,
 			last_synced_at, currency, currency_decimal_count, stores.id AS store_id, stores.name AS store_name,
 			order_prefix, timezone, allow_negative_stock, stores.active AS store_active
 		FROM sessions
+		JOIN users ON users.id = sessions.user_id
 		LEFT JOIN members ON members.user_id = sessions.user_id AND members.active
 		LEFT JOIN businesses ON businesses.id = members.business_id
 		LEFT JOIN stores ON stores.business_id = members.business_id
@@ -56,7 +59,7 @@ func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) 
 	if len(rows) == 0 {
 		return authz.Actor{}, newUnauthenticatedError()
 	}
-	actor := authz.Actor{UserID: rows[0].UserID, SessionID: sessionID, RequestTime: now}
+	actor := authz.Actor{UserID: rows[0].UserID, UserName: rows[0].UserName, SessionID: sessionID, RequestTime: now}
 	if rows[0].MemberID == uuid.Nil {
 		return actor, nil
 	}

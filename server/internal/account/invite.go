@@ -13,6 +13,7 @@ import (
 	"sizerun.app/server/internal/authz"
 	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/ledger"
+	"sizerun.app/server/internal/mail"
 	"sizerun.app/server/internal/model"
 )
 
@@ -23,8 +24,9 @@ var inviteKeyset = database.Keyset[model.Invite]{
 	GetKey: func(invite model.Invite) []any { return []any{invite.ID} },
 }
 
-// CreateInvite stores an invite in place of any earlier one for the same person.
-func CreateInvite(db *gorm.DB, actor authz.Actor, request api.CreateInviteRequest) (api.Invite, error) {
+// CreateInvite stores an invite in place of any earlier one for the same person. The code is
+// mailed when that is possible, and otherwise returned.
+func CreateInvite(db *gorm.DB, outbox mail.Outbox, actor authz.Actor, request api.CreateInviteRequest) (api.Invite, error) {
 	identifier, err := ParseLoginIdentifier(request.LoginIdentifier, request.Region)
 	if err != nil {
 		return api.Invite{}, err
@@ -45,7 +47,7 @@ func CreateInvite(db *gorm.DB, actor authz.Actor, request api.CreateInviteReques
 
 	response := toInviteResponse(invite, actor.RequestTime)
 	err = db.Transaction(func(tx *gorm.DB) error {
-		_, err := lockBusiness(tx, actor.BusinessID)
+		business, err := lockBusiness(tx, actor.BusinessID)
 		if err != nil {
 			return err
 		}
@@ -55,8 +57,11 @@ func CreateInvite(db *gorm.DB, actor authz.Actor, request api.CreateInviteReques
 		if err := replaceInvite(tx, actor, invite); err != nil {
 			return err
 		}
-		response.InviteCode = &code
-		return nil
+		if !outbox.IsEnabled() || !isEmailAddress(invite.LoginIdentifier) {
+			response.InviteCode = &code
+			return nil
+		}
+		return outbox.Add(tx, mail.NewInviteMessage(invite.LoginIdentifier, request.Language, actor.UserName, business.Name, code))
 	})
 	return response, err
 }

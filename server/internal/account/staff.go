@@ -2,7 +2,6 @@ package account
 
 import (
 	"cmp"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -32,7 +31,7 @@ func ListMemberNames(db *gorm.DB, actor authz.Actor) (api.MemberNameList, error)
 	var rows []staffRow
 	err := selectStaff(db, actor).Order("members.id").Find(&rows).Error
 	return api.MemberNameList{Items: lo.Map(rows, func(row staffRow, _ int) api.MemberName {
-		return api.MemberName{ID: row.ID, Name: row.Name, Active: row.Active}
+		return api.MemberName{ID: row.ID, Name: cmp.Or(row.Name, row.LoginIdentifier), Active: row.Active}
 	})}, err
 }
 
@@ -52,10 +51,7 @@ func GetStaffMember(db *gorm.DB, actor authz.Actor, memberID uuid.UUID) (api.Sta
 // UpdateStaffMember changes the fields that request names.
 func UpdateStaffMember(db *gorm.DB, actor authz.Actor, memberID uuid.UUID, request api.UpdateStaffMemberRequest) (api.StaffMember, error) {
 	err := db.Transaction(func(tx *gorm.DB) error {
-		if _, err := lockBusiness(tx, actor.BusinessID); err != nil {
-			return err
-		}
-		row, err := getStaffRow(tx, actor, memberID)
+		row, err := lockStaffRow(tx, actor, memberID)
 		if err != nil {
 			return err
 		}
@@ -68,8 +64,8 @@ func UpdateStaffMember(db *gorm.DB, actor authz.Actor, memberID uuid.UUID, reque
 		}
 		if row.Active && !member.Active {
 			// A code that the owner issued must not open the account once it has left the business.
-			if err := tx.Where("user_id = ?", member.UserID).Delete(&model.ResetCode{}).Error; err != nil {
-				return fmt.Errorf("delete reset code: %w", err)
+			if err := deleteResetCode(tx, member.UserID); err != nil {
+				return err
 			}
 		}
 		return ledger.RecordAuditEntries(tx, actor, describeMemberChanges(actor, row, member)...)
@@ -133,6 +129,13 @@ func selectStaff(db *gorm.DB, actor authz.Actor) *gorm.DB {
 
 func getStaffRow(db *gorm.DB, actor authz.Actor, memberID uuid.UUID) (staffRow, error) {
 	return database.TakeRow[staffRow](selectStaff(db, actor).Where("members.id = ?", memberID), "member", memberID)
+}
+
+func lockStaffRow(tx *gorm.DB, actor authz.Actor, memberID uuid.UUID) (staffRow, error) {
+	if _, err := lockBusiness(tx, actor.BusinessID); err != nil {
+		return staffRow{}, err
+	}
+	return getStaffRow(tx, actor, memberID)
 }
 
 func toMemberResponse(member model.Member) api.Member {

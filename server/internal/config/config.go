@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"net/mail"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -23,6 +24,9 @@ type Config struct {
 	PhotoDirectory string   `env:"PHOTO_DIRECTORY,notEmpty"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
+	SMTPURL        string   `env:"SMTP_URL"`
+	MailFrom       string   `env:"MAIL_FROM"`
+	SupportEmail   string   `env:"SUPPORT_EMAIL"`
 }
 
 // LoadDatabase reads the database's address.
@@ -37,5 +41,18 @@ func Load() (Config, error) {
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes; at least %d are required", len(config.JWTSecret), minJWTSecretBytes)
 	}
-	return config, nil
+	return config, config.checkMailAddresses()
 }
+
+func (c Config) checkMailAddresses() error {
+	if _, err := mail.ParseAddress(c.MailFrom); err != nil && c.IsMailEnabled() {
+		return fmt.Errorf("MAIL_FROM must be an e-mail address when SMTP_URL is set: %w", err)
+	}
+	if _, err := mail.ParseAddress(c.SupportEmail); err != nil && c.SupportEmail != "" {
+		return fmt.Errorf("SUPPORT_EMAIL must be an e-mail address: %w", err)
+	}
+	return nil
+}
+
+// IsMailEnabled reports whether an SMTP server is configured.
+func (c Config) IsMailEnabled() bool { return c.SMTPURL != "" }

@@ -11,10 +11,13 @@ import (
 
 func (s *Server) SignUp(c *gin.Context) {
 	var request api.SignUpRequest
-	if !bindJSON(c, &request) {
+	if !bindJSON(c, &request) || !s.checkRateLimit(c, signUpLimit, getClientNetwork(c)) {
 		return
 	}
 	session, err := account.SignUp(s.getDB(c), s.getTokenSigner(), request, s.getTime())
+	if err == nil && session.Member != nil {
+		s.publishMemberJoined(*session.Member)
+	}
 	renderResult(c, http.StatusCreated, session, err)
 }
 
@@ -24,15 +27,23 @@ func (s *Server) SignIn(c *gin.Context) {
 		return
 	}
 	identifier, err := account.ParseLoginIdentifier(request.LoginIdentifier, request.Region)
-	if !checkResult(c, err) {
+	if !checkResult(c, err) || !s.checkRateLimit(c, clientFailureLimit, getClientNetwork(c)) ||
+		!s.checkRateLimit(c, passwordFailureLimit, identifier.Value) {
 		return
 	}
 	session, err := account.SignIn(s.getDB(c), s.getTokenSigner(), identifier, request.Password, s.getTime())
+	if err == nil {
+		s.limiter.Refund(c.Request.Context(), clientFailureLimit, getClientNetwork(c))
+		s.limiter.Refund(c.Request.Context(), passwordFailureLimit, identifier.Value)
+	}
 	renderResult(c, http.StatusOK, session, err)
 }
 
 func (s *Server) SignOut(c *gin.Context) {
 	err := account.SignOut(s.getDB(c), getActor(c))
+	if err == nil {
+		s.Broker.RequestReauthentication(getActor(c).BusinessID)
+	}
 	renderResult(c, http.StatusNoContent, nil, err)
 }
 
@@ -52,6 +63,9 @@ func (s *Server) UpdateUser(c *gin.Context) {
 		return
 	}
 	user, err := account.UpdateUser(s.getDB(c), getActor(c), request)
+	if err == nil {
+		s.publishEvent(c, api.DocumentTypeMember, getActor(c).MemberID, nil)
+	}
 	renderResult(c, http.StatusOK, user, err)
 }
 

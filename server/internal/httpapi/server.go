@@ -6,10 +6,13 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"sizerun.app/server/internal/account"
 	"sizerun.app/server/internal/config"
+	"sizerun.app/server/internal/mail"
+	"sizerun.app/server/internal/ratelimit"
 	"sizerun.app/server/internal/realtime"
 )
 
@@ -20,6 +23,20 @@ type Server struct {
 	Broker *realtime.Broker
 	// Clock is time.Now outside tests.
 	Clock func() time.Time
+
+	limiter *ratelimit.Limiter
+	outbox  mail.Outbox
+}
+
+// NewServer returns a server whose live events reach other instances once its Broker runs.
+func NewServer(settings config.Config, db *gorm.DB, redisClient *redis.Client, clock func() time.Time) *Server {
+	namespace := settings.GetRedisNamespace()
+	return &Server{
+		Config: settings, DB: db, Clock: clock,
+		Broker:  realtime.NewBroker(redisClient, namespace),
+		limiter: ratelimit.NewLimiter(redisClient, namespace),
+		outbox:  mail.NewOutbox(settings),
+	}
 }
 
 // getDB returns the database handle that is cancelled with the request.

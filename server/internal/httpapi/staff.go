@@ -49,10 +49,10 @@ func (s *Server) ListInvites(c *gin.Context, params api.ListInvitesParams) {
 
 func (s *Server) CreateInvite(c *gin.Context) {
 	var request api.CreateInviteRequest
-	if !bindJSON(c, &request) {
+	if !bindJSON(c, &request) || !s.checkRateLimit(c, inviteLimit, getActor(c).BusinessID.String()) {
 		return
 	}
-	invite, err := account.CreateInvite(s.getDB(c), getActor(c), request)
+	invite, err := account.CreateInvite(s.getDB(c), s.outbox, getActor(c), request)
 	if err == nil {
 		s.publishEvent(c, api.DocumentTypeMember, invite.ID, nil)
 	}
@@ -69,9 +69,22 @@ func (s *Server) RevokeInvite(c *gin.Context, id api.ID) {
 
 func (s *Server) AcceptInvite(c *gin.Context) {
 	var request api.AcceptInviteRequest
-	if !bindJSON(c, &request) {
+	if !bindJSON(c, &request) || !s.checkRateLimit(c, codeAttemptLimit, getActor(c).UserID.String()) {
 		return
 	}
 	member, err := account.AcceptInvite(s.getDB(c), getActor(c), request)
+	if err == nil {
+		s.publishMemberJoined(member)
+	}
 	renderResult(c, http.StatusOK, member, err)
+}
+
+func (s *Server) IssueResetCode(c *gin.Context, id api.ID) {
+	code, err := account.IssueMemberResetCode(s.getDB(c), getActor(c), id)
+	renderResult(c, http.StatusCreated, code, err)
+}
+
+// publishMemberJoined stands in for publishEvent, since the request's actor was not yet a member.
+func (s *Server) publishMemberJoined(member api.Member) {
+	s.Broker.Publish(member.BusinessID, api.Event{Kind: api.DocumentTypeMember, ID: member.ID})
 }

@@ -95,3 +95,14 @@ type ResetCode struct {
 	UserID uuid.UUID `gorm:"primaryKey"`
 	OneTimeCode
 }
+
+// Feedback is a user's message to support.
+type Feedback struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	Text      string
+	CreatedAt time.Time
+}
+
+// TableName overrides GORM's plural.
+func (Feedback) TableName() string { return "feedback" }

@@ -11,7 +11,6 @@ import (
 
 	"sizerun.app/server/internal/config"
 	"sizerun.app/server/internal/httpapi"
-	"sizerun.app/server/internal/realtime"
 )
 
 // StartTime is where each server's clock starts: a Friday noon, so no test runs across midnight.
@@ -21,6 +20,7 @@ var StartTime = time.Date(2027, time.January, 15, 12, 0, 0, 0, time.UTC)
 type Server struct {
 	Handler http.Handler
 	Config  config.Config
+	Redis   *redis.Client
 	t       *testing.T
 	// clockMicroseconds advances by one on each reading, so that requests have distinct times.
 	clockMicroseconds atomic.Int64
@@ -40,14 +40,14 @@ func NewServer(t *testing.T, options ...func(*config.Config)) *Server {
 	}
 	server.SetTime(StartTime)
 
-	redisOptions, err := redis.ParseURL(server.Config.RedisURL)
+	var err error
+	server.Redis, err = server.Config.OpenRedis()
 	require.NoError(t, err)
-	redisClient := redis.NewClient(redisOptions)
-	t.Cleanup(func() { require.NoError(t, redisClient.Close()) })
-	broker := realtime.NewBroker(redisClient)
-	go broker.Run(t.Context())
+	t.Cleanup(func() { require.NoError(t, server.Redis.Close()) })
+	apiServer := httpapi.NewServer(server.Config, DB, server.Redis, server.Now)
+	go apiServer.Broker.Run(t.Context())
 
-	server.Handler, err = httpapi.NewRouter(&httpapi.Server{Config: server.Config, DB: DB, Broker: broker, Clock: server.Now})
+	server.Handler, err = httpapi.NewRouter(apiServer)
 	require.NoError(t, err)
 	return server
 }
