@@ -1,0 +1,68 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, ProductPhoto, Row, StatusBadge, Text } from '../../../components';
+import { useFormat } from '../../../context/FormatContext';
+import { useStores } from '../../../context/StoresContext';
+import { spacing } from '../../../theme';
+
+function ColorRow({ row }) {
+  return (
+    <Row align="flex-start" gap={spacing.xs}>
+      {row.color ? (
+        <Text variant="bodySmall" color="textSecondary" style={styles.color}>
+          {row.color}
+        </Text>
+      ) : null}
+      <Row flex isWrapping gap={0}>
+        {row.cells
+          .filter(cell => cell.qty > 0)
+          .map(cell => (
+            <Text key={cell.size} variant="bodySmall" color="textSecondary" style={styles.cell}>
+              {cell.size}
+              <Text variant="bodySmall" weight="semibold">{`×${cell.qty}`}</Text>
+            </Text>
+          ))}
+      </Row>
+    </Row>
+  );
+}
+
+/** One item of `groupOrderLines`. */
+export const OrderProductRow = observer(function OrderProductRow({ group }) {
+  const { t } = useTranslation('orders');
+  const { formatMoney, formatNumber } = useFormat();
+  const product = useStores().catalog.getProduct(group.productId);
+  const hasOptions = group.lines.some(line => line.color || line.size);
+
+  return (
+    <Row align="flex-start" gap={spacing.md} style={styles.row}>
+      <ProductPhoto path={product?.thumbnail_paths[0]} size={44} />
+      <Column flex gap={2}>
+        <Row align="flex-start">
+          <Text weight="semibold" style={styles.name}>
+            {group.name}
+          </Text>
+          <Text weight="semibold" isNumeric>
+            {formatMoney(group.amount)}
+          </Text>
+        </Row>
+        <Row justify="space-between">
+          <Text variant="bodySmall" color="textSecondary" style={styles.name}>
+            {`${group.code} · ${formatNumber(group.qty)} × ${formatMoney(group.unitPrice)}`}
+          </Text>
+          {group.isReturn ? <StatusBadge isDense tone="warning" label={t('status.returned')} /> : null}
+        </Row>
+        {hasOptions ? group.rows.map(row => <ColorRow key={row.color} row={row} />) : null}
+      </Column>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  name: { flex: 1 },
+  color: { width: 56 },
+  cell: { minWidth: 41, paddingRight: spacing.xs },
+});
