@@ -15,6 +15,9 @@ module.exports = async function loadOrderChanges({ api, stores, orders }) {
   const mistakenOrder = walkInOrders.slice(1).find(order => order !== refundedOrder);
 
   await returnFirstUnit(api, refundedOrder);
-  await returnFirstUnit(api, stallOrders.find(order => order.status === 'open'));
+  await returnFirstUnit(
+    api,
+    stallOrders.find(order => order.status === 'open'),
+  );
   await api.post(`/orders/${mistakenOrder.id}/void`, { reason: 'Rung up twice' });
 };

@@ -46,29 +46,46 @@ scene('void', async ({ app, demo }) => {
   await app.getByTestId('void-outcome').waitFor();
 });
 
-scene('return', async ({ app, demo, t }) => returnEverything({ app, t }, await findPartlyPaidOrder(demo)));
+scene('return', async ({ app, demo, t }) =>
+  returnEverything({ app, t }, await findPartlyPaidOrder(demo)),
+);
 
-scene('exchange', async ({ app, demo, t }) => {
+scene('exchange', async ({ app, page, demo, t }) => {
   const order = await findOrder(demo, { status: 'paid' }, ({ unit_count }) => unit_count === 1);
   await returnEverything({ app, t }, order);
   await app.getByTestId('add-exchange-items').click();
-  await app.getByTestId(/^product-tile/).first().click();
-  await app.getByTestId(/^size-run/).first().click();
+  await page
+    .getByRole('dialog')
+    .getByTestId(/^tile-/)
+    .first()
+    .click();
+  await app
+    .getByTestId(/^cell-/)
+    .first()
+    .click();
   await app.getByTestId('grid-done').click();
   await app.getByTestId('picker-done').click();
 });
 
 stateScene('return-grid', async ({ app, demo }) => {
   await app.open('ReturnOrder', { orderId: (await findPartlyPaidOrder(demo)).id });
-  await app.getByTestId(/^return-line/).first().click();
+  await app
+    .getByTestId(/^return-line/)
+    .first()
+    .click();
 });
 
-stateScene('detail-voided', async ({ app, demo }) => openOrder(app, await findOrder(demo, { status: 'voided' })));
+stateScene('detail-voided', async ({ app, demo }) =>
+  openOrder(app, await findOrder(demo, { status: 'voided' })),
+);
 
 stateScene('detail-returned', async ({ app, demo }) => {
   const { items } = await demo.api.get('/orders', { store: demo.store.id });
   const orders = await Promise.all(items.map(({ id }) => demo.api.get(`/orders/${id}`)));
-  await openOrder(app, orders.find(order => order.returns.length > 0));
+  await openOrder(
+    app,
+    orders.find(order => order.returns.length > 0),
+  );
 });
 
 stateScene('detail-loading', async ({ app, demo, network }) => {

@@ -15,8 +15,12 @@ import {
   voidOrder,
 } from '../services/api/orders';
 
-export const useOrders = params =>
-  usePagedQuery(['orders', params], (client, cursor) => listOrders(client, { ...params, cursor }));
+export const useOrders = (params, options) =>
+  usePagedQuery(
+    ['orders', params],
+    (client, cursor) => listOrders(client, { ...params, cursor }),
+    options,
+  );
 
 export const useOrder = orderId =>
   useApiQuery(['order', orderId], client => getOrder(client, orderId), {

@@ -1,4 +1,4 @@
-import { chunk, groupBy, sumBy } from 'lodash';
+import { groupBy } from 'lodash';
 
 import { i18n } from '../../i18n';
 import {
@@ -19,8 +19,6 @@ import {
   renderSummaryRow,
 } from './parts';
 
-const MAX_SIZE_COUNTS = { '58mm': 5, '80mm': 6, a5: 12, a4: 14, letter: 14 };
-
 const ROLL_STYLES = `
   .details .number { white-space: normal; }
   .heading-row { font-size: 1.15em; }
@@ -39,25 +37,11 @@ const SHEET_STYLES = `
 
 const t = (key, options) => i18n.t(key, { ns: 'orders', ...options });
 
-/** Splits a table that is wider than the paper into tables of consecutive sizes. */
-function splitBySizes({ sizes, rows }, maxSizeCount) {
-  const tableCount = Math.ceil(sizes.length / maxSizeCount);
-  return chunk(sizes, Math.ceil(sizes.length / tableCount)).map(tableSizes => ({
-    sizes: tableSizes,
-    rows: rows
-      .map(row => {
-        const cells = row.cells.filter(cell => tableSizes.includes(cell.size));
-        return { ...row, cells, qty: sumBy(cells, 'qty') };
-      })
-      .filter(row => row.qty > 0),
-  }));
-}
-
 function renderProduct(group, { format, paperSize }) {
   const title = `${group.code} ${group.name}`;
   return html`<section class="section">
     <h3>${group.isReturn ? t('receipt.returnedProduct', { title }) : title}</h3>
-    ${splitBySizes(group, MAX_SIZE_COUNTS[paperSize]).map(renderSizeTable)}
+    ${renderSizeTable(group, { paperSize })}
     <div class="row">
       <span>${format.formatNumber(group.qty)} × ${format.formatMoney(group.unitPrice)}</span>
       <span class="number strong">${format.formatMoney(group.amount)}</span>
@@ -83,7 +67,10 @@ function renderPayments(order, { formatMoney }) {
   }));
   const refunds = [...returnRefunds, ...(order.void?.refunds ?? [])];
   const sumItems = items => sumAmounts(items.map(item => item.amount));
-  const movedAmount = subtractAmounts(subtractAmounts(sumItems(payments), sumItems(refunds)), order.paid);
+  const movedAmount = subtractAmounts(
+    subtractAmounts(sumItems(payments), sumItems(refunds)),
+    order.paid,
+  );
   const renderDeduction = (label, amount) =>
     isPositiveAmount(amount) && renderSummaryRow(label, formatMoney(negateAmount(amount)));
 
@@ -92,7 +79,10 @@ function renderPayments(order, { formatMoney }) {
       renderSummaryRow(label, formatMoney(sumItems(items))),
     )}
     ${Object.entries(groupBy(refunds, 'method')).map(([method, items]) =>
-      renderDeduction(t('receipt.refundedBy', { method: t(`common:method.${method}`) }), sumItems(items)),
+      renderDeduction(
+        t('receipt.refundedBy', { method: t(`common:method.${method}`) }),
+        sumItems(items),
+      ),
     )}
     ${renderDeduction(t('receipt.credited'), movedAmount)}
   `;
@@ -104,7 +94,8 @@ function renderPayments(order, { formatMoney }) {
  */
 function renderBalances(order, { format, balanceSyncedAt }) {
   const { previous_balance: previousBalance, new_balance: newBalance } = order;
-  const isAsSold = compareAmounts(subtractAmounts(newBalance, previousBalance), order.amount_owed) === 0;
+  const isAsSold =
+    compareAmounts(subtractAmounts(newBalance, previousBalance), order.amount_owed) === 0;
   const isCurrent = isAsSold && compareAmounts(newBalance, order.customer_balance) === 0;
   const renderRow = (key, amount) => renderSummaryRow(t(key), format.formatMoney(amount));
 
@@ -112,10 +103,15 @@ function renderBalances(order, { format, balanceSyncedAt }) {
     ${isAsSold && renderRow('receipt.previousBalance', previousBalance)}
     ${isAsSold && !isCurrent && renderRow('receipt.newBalance', newBalance)}
     <div class="boxed">
-      ${renderRow(isCurrent ? 'receipt.newBalance' : 'receipt.currentBalance', order.customer_balance)}
+      ${renderRow(
+        isCurrent ? 'receipt.newBalance' : 'receipt.currentBalance',
+        order.customer_balance,
+      )}
     </div>
     ${balanceSyncedAt &&
-    html`<p class="muted">${t('receipt.balanceSyncedAt', { time: format.formatDateTime(balanceSyncedAt) })}</p>`}`;
+    html`<p class="muted">
+      ${t('receipt.balanceSyncedAt', { time: format.formatDateTime(balanceSyncedAt) })}
+    </p>`}`;
 }
 
 function renderSummary(order, options) {
@@ -165,7 +161,8 @@ export function buildReceipt(order, options) {
     ${groupOrderLines(order.lines, getProduct).map(group => renderProduct(group, options))}
     <hr class="rule" />
     ${renderSummary(order, options)}
-    ${order.note && html`<p class="section multiline">${t('receipt.note', { note: order.note })}</p>`}
+    ${order.note &&
+    html`<p class="section multiline">${t('receipt.note', { note: order.note })}</p>`}
     ${isPositiveAmount(order.amount_owed) && renderSignatureLine(t('receipt.receivedBy'))}
     ${renderStoreFooter({ receipt_footer: store.receipt_footer || t('receipt.thanks') })}
   `;

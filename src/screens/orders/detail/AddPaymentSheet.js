@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  Column,
+  Fieldset,
   FormAmountField,
   FormPaymentMethodPicker,
   Sheet,
@@ -13,7 +13,6 @@ import {
 import { useFormat } from '../../../context/FormatContext';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useAddOrderPayment } from '../../../queries/orders';
-import { spacing } from '../../../theme';
 import { compareAmounts, isPositiveAmount } from '../../../utils/money';
 
 export function AddPaymentSheet({ order, isVisible, onClose }) {
@@ -44,8 +43,11 @@ export function AddPaymentSheet({ order, isVisible, onClose }) {
   const rules = {
     validate: {
       isPositive: value =>
-        isRequestFrozen || (value !== '' && isPositiveAmount(value)) || t('common:validation.positiveAmount'),
-      isOwed: value => isRequestFrozen || compareAmounts(value, order.amount_owed) <= 0 || tooMuchMessage,
+        isRequestFrozen ||
+        (value !== '' && isPositiveAmount(value)) ||
+        t('common:validation.positiveAmount'),
+      isOwed: value =>
+        isRequestFrozen || compareAmounts(value, order.amount_owed) <= 0 || tooMuchMessage,
     },
   };
 
@@ -65,18 +67,17 @@ export function AddPaymentSheet({ order, isVisible, onClose }) {
         />
       }
     >
-      <Column gap={spacing.md} pointerEvents={isRequestFrozen || isSubmitting ? 'none' : 'auto'}>
+      <Fieldset isDisabled={isRequestFrozen || isSubmitting}>
         <FormPaymentMethodPicker control={form.control} name="method" />
         <FormAmountField
           control={form.control}
           name="amount"
           rules={rules}
           label={t('common:amount')}
-          editable={!isRequestFrozen}
           isInline
           testID="payment-amount"
         />
-      </Column>
+      </Fieldset>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
     </Sheet>
   );

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../components';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 
-const SecondaryButton = props => (props.onPress ? <Button variant="outlined" isCompact flex {...props} /> : null);
+const SecondaryButton = props =>
+  props.onPress ? <Button variant="outlined" isCompact flex {...props} /> : null;
 
 /** `actions` is from `useOrderActions`, and `receipt` from `useReceipt`. */
 export function OrderButtons({ actions, receipt, isNewSale }) {
@@ -35,10 +36,20 @@ export function OrderButtons({ actions, receipt, isNewSale }) {
         />
       </Row>
       {isNewSale ? (
-        <Button icon="plus" label={t('action.newSale')} onPress={() => openTab('Sell')} testID="new-sale" />
+        <Button
+          icon="plus"
+          label={t('action.newSale')}
+          onPress={() => openTab('Sell')}
+          testID="new-sale"
+        />
       ) : null}
       {!isNewSale && actions.addPayment ? (
-        <Button icon="plus" label={t('action.addPayment')} onPress={actions.addPayment} testID="add-payment" />
+        <Button
+          icon="plus"
+          label={t('action.addPayment')}
+          onPress={actions.addPayment}
+          testID="add-payment"
+        />
       ) : null}
     </>
   );

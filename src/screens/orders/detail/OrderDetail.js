@@ -38,7 +38,9 @@ const LoadedOrder = observer(function LoadedOrder({ order, entry, query, isNewSa
   return (
     <Screen
       title={t('detail.title', { number: getOrderLabel(order) })}
-      subtitle={[formatRelativeDateTime(order.sold_at), order.clerk_name].filter(Boolean).join(' · ')}
+      subtitle={[formatRelativeDateTime(order.sold_at), order.clerk_name]
+        .filter(Boolean)
+        .join(' · ')}
       action={
         <AppBarAction
           icon="share-variant-outline"
@@ -71,8 +73,16 @@ const LoadedOrder = observer(function LoadedOrder({ order, entry, query, isNewSa
         onRefresh={order.id ? query.refresh : undefined}
         isRefreshing={query.isRefreshing}
       />
-      <AddPaymentSheet order={order} isVisible={actions.openModal === 'payment'} onClose={actions.closeModal} />
-      <VoidOrderDialog order={order} isVisible={actions.openModal === 'void'} onClose={actions.closeModal} />
+      <AddPaymentSheet
+        order={order}
+        isVisible={actions.openModal === 'payment'}
+        onClose={actions.closeModal}
+      />
+      <VoidOrderDialog
+        order={order}
+        isVisible={actions.openModal === 'void'}
+        onClose={actions.closeModal}
+      />
       <VoidOrderDialog
         order={order}
         isVisible={actions.openModal === 'voidAndCopy'}

@@ -10,7 +10,9 @@ const VALUE_COLORS = { success: 'success', neutral: 'textSecondary', warning: 't
 function EventItem({ event }) {
   const { formatRelativeDateTime } = useFormat();
   const openDocument = useDocumentLink()(event.link?.type, event.link?.id);
-  const byline = [formatRelativeDateTime(event.occurredAt), event.memberName].filter(Boolean).join(' · ');
+  const byline = [formatRelativeDateTime(event.occurredAt), event.memberName]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <ListItem

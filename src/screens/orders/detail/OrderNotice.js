@@ -50,7 +50,9 @@ export function OrderNotice({ order, entry, isNewSale, changeDue = ZERO_AMOUNT }
     <>
       {hasChangeDue ? <ChangeDue amount={changeDue} /> : null}
       {entry ? <Banner icon="cloud-upload-outline" message={t('notice.waiting')} /> : null}
-      {isJustSaved && !hasChangeDue && !entry ? <Banner tone="success" title={t('notice.saved')} /> : null}
+      {isJustSaved && !hasChangeDue && !entry ? (
+        <Banner tone="success" title={t('notice.saved')} />
+      ) : null}
     </>
   );
 }

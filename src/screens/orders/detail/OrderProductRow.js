@@ -52,7 +52,9 @@ export const OrderProductRow = observer(function OrderProductRow({ group }) {
           <Text variant="bodySmall" color="textSecondary" style={styles.name}>
             {`${group.code} · ${formatNumber(group.qty)} × ${formatMoney(group.unitPrice)}`}
           </Text>
-          {group.isReturn ? <StatusBadge isDense tone="warning" label={t('status.returned')} /> : null}
+          {group.isReturn ? (
+            <StatusBadge isDense tone="warning" label={t('status.returned')} />
+          ) : null}
         </Row>
         {hasOptions ? group.rows.map(row => <ColorRow key={row.color} row={row} />) : null}
       </Column>

@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Column, ListCard, ListItem, ProgressBar, Row, Text } from '../../../components';
+import {
+  Avatar,
+  Column,
+  Figure,
+  ListCard,
+  ListItem,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { useDocumentLink } from '../../../hooks/useDocumentLink';
 import { spacing } from '../../../theme';
@@ -31,7 +40,8 @@ function CustomerItem({ order }) {
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormat();
   const openCustomer = useDocumentLink()('customer', order.id && order.customer_id);
-  const balance = order.customer_balance && t('detail.balance', { amount: formatMoney(order.customer_balance) });
+  const balance =
+    order.customer_balance && t('detail.balance', { amount: formatMoney(order.customer_balance) });
 
   return (
     <ListItem
@@ -49,28 +59,19 @@ export function OrderSummaryCard({ order, entry }) {
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormat();
   const isOpen = order.status === 'open';
-  const isVoided = order.status === 'voided';
 
   return (
     <ListCard>
       <Column gap={spacing.sm} style={styles.figure}>
-        <Column>
-          <Row justify="space-between">
-            <Text variant="bodySmall" weight="medium" color="textSecondary">
-              {t(isOpen ? 'detail.stillOwed' : 'common:total')}
-            </Text>
-            {entry ? <EntryStatusBadge status={entry.status} /> : <OrderStatusBadge order={order} />}
-          </Row>
-          <Text
-            variant="headline"
-            color={isVoided ? 'textSecondary' : 'text'}
-            isNumeric
-            style={isVoided && styles.voided}
-            testID="order-figure"
-          >
-            {formatMoney(isOpen ? order.amount_owed : order.total)}
-          </Text>
-        </Column>
+        <Figure
+          label={t(isOpen ? 'detail.stillOwed' : 'common:total')}
+          value={formatMoney(isOpen ? order.amount_owed : order.total)}
+          color={order.status === 'voided' ? 'textSecondary' : 'text'}
+          badge={
+            entry ? <EntryStatusBadge status={entry.status} /> : <OrderStatusBadge order={order} />
+          }
+          testID="order-figure"
+        />
         {isOpen ? <PaymentProgress order={order} /> : null}
       </Column>
       <CustomerItem order={order} />
@@ -80,5 +81,4 @@ export function OrderSummaryCard({ order, entry }) {
 
 const styles = StyleSheet.create({
   figure: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  voided: { textDecorationLine: 'line-through' },
 });

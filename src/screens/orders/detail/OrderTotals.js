@@ -19,7 +19,12 @@ export function OrderTotals({ order }) {
       {isPositiveAmount(order.discount) ? (
         <SummaryRow label={t('discount')} value={formatMoney(negateAmount(order.discount))} />
       ) : null}
-      <SummaryRow label={t('total')} value={formatMoney(order.total)} isStrong testID="order-total" />
+      <SummaryRow
+        label={t('total')}
+        value={formatMoney(order.total)}
+        isStrong
+        testID="order-total"
+      />
     </Column>
   );
 }

@@ -83,8 +83,15 @@ export function VoidOrderDialog({ order, isVisible, onClose, onCopy }) {
         />
       ) : null}
       {preview.isSuccess ? <VoidOutcome preview={preview.data} /> : null}
-      {needsRestockAnswer ? <RestockQuestion value={restockAnswer} onChange={setRestockAnswer} /> : null}
-      <TextField label={t('void.reason')} value={reason} onChangeText={setReason} maxLength={MAX_REASON_LENGTH} />
+      {needsRestockAnswer ? (
+        <RestockQuestion value={restockAnswer} onChange={setRestockAnswer} />
+      ) : null}
+      <TextField
+        label={t('void.reason')}
+        value={reason}
+        onChangeText={setReason}
+        maxLength={MAX_REASON_LENGTH}
+      />
     </ConfirmDialog>
   );
 }

@@ -17,7 +17,10 @@ export function VoidOutcome({ preview }) {
   return (
     <Column style={styles.outcome} testID="void-outcome">
       {preview.is_counted_since_sale ? null : (
-        <SummaryRow label={t('void.restocked')} value={t('common:pieceCount', { count: preview.unit_count })} />
+        <SummaryRow
+          label={t('void.restocked')}
+          value={t('common:pieceCount', { count: preview.unit_count })}
+        />
       )}
       {renderAmount(t('outcome.owedReduction'), preview.owed_reduction)}
       {renderAmount(t('outcome.otherDebtReduction'), preview.other_debt_reduction)}

@@ -29,12 +29,16 @@ function describePayment(payment, { t, formatMoney }) {
 
 const describeRefund = ({ method, amount }, { t, formatMoney }) =>
   isPositiveAmount(amount) &&
-  t('orders:history.refunded', { amount: formatMoney(amount), method: t(`common:method.${method}`) });
+  t('orders:history.refunded', {
+    amount: formatMoney(amount),
+    method: t(`common:method.${method}`),
+  });
 
 function describeReturn(orderReturn, lines, formatters) {
   const { t, formatMoney } = formatters;
   const count = -sumBy(lines, line => (line.return_id === orderReturn.id ? line.qty : 0));
-  const describeAmount = (key, amount) => isPositiveAmount(amount) && t(key, { amount: formatMoney(amount) });
+  const describeAmount = (key, amount) =>
+    isPositiveAmount(amount) && t(key, { amount: formatMoney(amount) });
   const isExchange = Boolean(orderReturn.exchange_order_id);
 
   return {
@@ -48,7 +52,10 @@ function describeReturn(orderReturn, lines, formatters) {
     notes: [
       describeAmount('orders:history.otherDebt', orderReturn.other_debt_reduction),
       describeAmount('orders:history.exchangeCredit', orderReturn.exchange_credit),
-      describeRefund({ method: orderReturn.refund_method, amount: orderReturn.refund_amount }, formatters),
+      describeRefund(
+        { method: orderReturn.refund_method, amount: orderReturn.refund_amount },
+        formatters,
+      ),
     ],
     value: formatMoney(negateAmount(orderReturn.amount)),
     link: { type: 'order', id: orderReturn.exchange_order_id },
@@ -62,7 +69,10 @@ function describeVoid(orderVoid, formatters) {
     icon: 'cancel',
     tone: 'error',
     title: formatters.t('orders:history.voided'),
-    notes: [orderVoid.reason, ...orderVoid.refunds.map(refund => describeRefund(refund, formatters))],
+    notes: [
+      orderVoid.reason,
+      ...orderVoid.refunds.map(refund => describeRefund(refund, formatters)),
+    ],
   };
 }
 

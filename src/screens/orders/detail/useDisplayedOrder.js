@@ -23,7 +23,9 @@ export function useDisplayedOrder({ orderId, clientUuid }) {
   }, [query.data, todayOrders]);
 
   const isRefused = query.error?.isTransient === false;
-  const deviceOrder = id ? todayOrders.getOrder(id) ?? syncedOrder : entry && buildQueuedOrder(entry, stores);
+  const deviceOrder = id
+    ? todayOrders.getOrder(id) ?? syncedOrder
+    : entry && buildQueuedOrder(entry, stores);
   return {
     query,
     entry,

@@ -29,7 +29,9 @@ export function useOrderActions(order) {
   return {
     openModal,
     closeModal: () => setOpenModal(null),
-    addPayment: offerIf(isChangeable && isPositiveAmount(order.amount_owed), () => setOpenModal('payment')),
+    addPayment: offerIf(isChangeable && isPositiveAmount(order.amount_owed), () =>
+      setOpenModal('payment'),
+    ),
     returnUnits: offerIf(isChangeable && order.unit_count > 0, () =>
       navigation.navigate('ReturnOrder', { orderId: order.id }),
     ),

@@ -13,7 +13,9 @@ export function useReceipt(order, { isFromServer }) {
     const isBalanceLive = isFromServer && connection.isOnline && connection.isServerReachable;
     // The device's balance also counts the sales and payments that it has queued since.
     const deviceBalance = customers.getCustomer(order.customer_id)?.balance;
-    const balance = isBalanceLive ? order.customer_balance : deviceBalance ?? order.customer_balance;
+    const balance = isBalanceLive
+      ? order.customer_balance
+      : deviceBalance ?? order.customer_balance;
 
     return buildReceipt(
       { ...order, customer_balance: balance },

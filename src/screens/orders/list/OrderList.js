@@ -24,8 +24,6 @@ import { getDefaultDateRange, hasCriteria, isOnlyDate } from './orderFilter';
 import { OrderFilters } from './OrderFilters';
 import { useOrderList } from './useOrderList';
 
-const MAX_SEARCH_LENGTH = 200;
-
 function NoOrders({ filter }) {
   const { t } = useTranslation('orders');
   const { getToday } = useFormat();
@@ -65,7 +63,11 @@ const OrderSections = observer(function OrderSections({ filter, selectedId, onSe
       sections={sections}
       extraData={selectedId}
       renderItem={({ item }) => (
-        <OrderRow order={item} isSelected={item.id === selectedId} onPress={() => onSelect(item.id)} />
+        <OrderRow
+          order={item}
+          isSelected={item.id === selectedId}
+          onPress={() => onSelect(item.id)}
+        />
       )}
       header={hasQueuedEntries && <QueueSection customerId={filter.customerId} />}
       empty={hasQueuedEntries ? null : <NoOrders filter={filter} />}
@@ -121,14 +123,17 @@ export function OrderList({ customerId = null, selectedId, onSelect }) {
             <Inset>
               <SearchBar
                 value={searchText}
-                onChangeText={text => setSearchText(text.slice(0, MAX_SEARCH_LENGTH))}
+                onChangeText={setSearchText}
                 placeholder={t('list.search')}
                 autoFocus
                 testID="order-search"
               />
             </Inset>
           ) : null}
-          <OrderFilters filter={filter} onChange={changes => setChoices({ ...choices, ...changes })} />
+          <OrderFilters
+            filter={filter}
+            onChange={changes => setChoices({ ...choices, ...changes })}
+          />
         </>
       }
     >

@@ -30,5 +30,10 @@ export function useOrderList(filter) {
     return { query, orders, totalsByDate, isDeviceCopy: true };
   }
   const dayTotals = query.data?.pages.flatMap(page => page.day_totals ?? []);
-  return { query, orders: query.items, totalsByDate: keyBy(dayTotals, 'date'), isDeviceCopy: false };
+  return {
+    query,
+    orders: query.items,
+    totalsByDate: keyBy(dayTotals, 'date'),
+    isDeviceCopy: false,
+  };
 }

@@ -72,7 +72,11 @@ export function ExchangeProducts({ exchange: { products, pickerProps }, error })
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
       />
-      <ProductQuantitySheet {...pickerProps} product={openProduct} onClose={() => setOpenProduct(null)} />
+      <ProductQuantitySheet
+        {...pickerProps}
+        product={openProduct}
+        onClose={() => setOpenProduct(null)}
+      />
     </>
   );
 }

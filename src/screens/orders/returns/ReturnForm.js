@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Column, Screen, showToast } from '../../../components';
+import { Banner, Button, Fieldset, Screen, showToast } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useLayout } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errors';
 import { isPositiveAmount, ZERO_AMOUNT } from '../../../utils/money';
 import { ExchangeProducts } from './ExchangeProducts';
@@ -32,7 +31,6 @@ export const ReturnForm = observer(function ReturnForm({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
-  const { gap } = useLayout();
   const form = useReturnForm(order);
   const { allowLeave } = useUnsavedChangesGuard(form.hasReturnLines || form.isExchange);
   const { error, isPending } = form.mutation;
@@ -43,7 +41,9 @@ export const ReturnForm = observer(function ReturnForm({ order }) {
     if (resultOrder.id === order.id) {
       const { refund_amount: refundAmount } = resultOrder.returns[resultOrder.returns.length - 1];
       const amount = formatMoney(refundAmount);
-      showToast(isPositiveAmount(refundAmount) ? t('return.refunded', { amount }) : t('return.saved'));
+      showToast(
+        isPositiveAmount(refundAmount) ? t('return.refunded', { amount }) : t('return.saved'),
+      );
       navigation.goBack();
     } else {
       navigation.replace('OrderDetail', { orderId: resultOrder.id, isNewSale: true });
@@ -67,11 +67,17 @@ export const ReturnForm = observer(function ReturnForm({ order }) {
         </>
       }
     >
-      <Column gap={gap} pointerEvents={form.isLocked ? 'none' : 'auto'}>
-        <ReturnedProducts products={form.products} quantities={form.quantities} onChange={form.changeQuantities} />
+      <Fieldset isDisabled={form.isLocked}>
+        <ReturnedProducts
+          products={form.products}
+          quantities={form.quantities}
+          onChange={form.changeQuantities}
+        />
         <ExchangeProducts exchange={form.exchange} error={error} />
-        {form.hasReturnLines ? <ReturnOutcome form={form} hasCustomer={Boolean(order.customer_id)} /> : null}
-      </Column>
+        {form.hasReturnLines ? (
+          <ReturnOutcome form={form} hasCustomer={Boolean(order.customer_id)} />
+        ) : null}
+      </Fieldset>
     </Screen>
   );
 });

@@ -12,17 +12,15 @@ import {
 import { useFormat } from '../../../context/FormatContext';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errors';
-import {
-  addAmounts,
-  isPositiveAmount,
-  negateAmount,
-  subtractAmounts,
-} from '../../../utils/money';
+import { addAmounts, isPositiveAmount, negateAmount, subtractAmounts } from '../../../utils/money';
 
 /** Returns the one figure that the return or exchange ends in. */
 function getFinalFigure({ preview, amountDue, isOnAccount }) {
   if (isPositiveAmount(amountDue)) {
-    return { labelKey: isOnAccount ? 'outcome.addedToBalance' : 'outcome.toPay', amount: amountDue };
+    return {
+      labelKey: isOnAccount ? 'outcome.addedToBalance' : 'outcome.toPay',
+      amount: amountDue,
+    };
   }
   return { labelKey: 'outcome.refund', amount: preview.refund_amount };
 }
@@ -38,7 +36,10 @@ function listSteps({ preview, exchange, isExchange, amountDue }) {
     ];
   }
   // What the returned units do not pay of the new ones goes back on the balance.
-  const newDebt = subtractAmounts(subtractAmounts(exchange.total, preview.exchange_credit), amountDue);
+  const newDebt = subtractAmounts(
+    subtractAmounts(exchange.total, preview.exchange_credit),
+    amountDue,
+  );
   return [
     ['outcome.writeOffReduction', preview.write_off_reduction],
     ['outcome.newItems', exchange.total],
@@ -101,7 +102,12 @@ export function ReturnOutcome({ form, hasCustomer }) {
         {steps.map(([key, stepAmount]) => (
           <SummaryRow key={key} label={t(key)} value={formatSigned(stepAmount, !isPayment)} />
         ))}
-        <SummaryRow label={t(labelKey)} value={formatMoney(amount)} isStrong testID="return-figure" />
+        <SummaryRow
+          label={t(labelKey)}
+          value={formatMoney(amount)}
+          isStrong
+          testID="return-figure"
+        />
       </Column>
       {preview.is_permitted ? (
         <SettlementFields form={form} hasCustomer={hasCustomer} />

@@ -20,7 +20,10 @@ export function ReturnedProducts({ products, quantities, onChange }) {
   const openProduct = products.find(product => product.id === openProductId);
 
   const getCount = product =>
-    t('return.pickedCount', { picked: countUnits(product.variants, quantities), total: product.returnableQty });
+    t('return.pickedCount', {
+      picked: countUnits(product.variants, quantities),
+      total: product.returnableQty,
+    });
 
   return (
     <>
@@ -37,7 +40,11 @@ export function ReturnedProducts({ products, quantities, onChange }) {
             testID={`return-line-${product.code}`}
           />
         ))}
-        <Button variant="text" label={t('return.selectAll')} onPress={() => onChange(selectEveryUnit(products))} />
+        <Button
+          variant="text"
+          label={t('return.selectAll')}
+          onPress={() => onChange(selectEveryUnit(products))}
+        />
       </ListCard>
       <QuantitySheet
         isVisible={Boolean(openProduct)}

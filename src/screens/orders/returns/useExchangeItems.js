@@ -37,7 +37,8 @@ export function useExchangeItems(order) {
       quantities,
       onChange: changes => setQuantities(current => ({ ...current, ...changes })),
       getPrice,
-      onPriceChange: (product, price) => setPricesByProductId(current => ({ ...current, [product.id]: price })),
+      onPriceChange: (product, price) =>
+        setPricesByProductId(current => ({ ...current, [product.id]: price })),
     },
   };
 }
