@@ -377,6 +377,26 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /products:
+    get:
+      operationId: listProducts
+      summary: List products with their stock and their sales of the last 7 days
+      description: '`search` matches part of a code or name, or a whole barcode.'
+      tags: [catalog]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/Search'
+        - { name: category, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: low_stock, in: query, schema: { type: boolean } }
+        - { name: archived, in: query, schema: { type: boolean, default: false } }
+        - { name: sort, in: query, schema: { $ref: '#/components/schemas/ProductSort' } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of products.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductList' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createProduct
       summary: Create a product with one variant for each colour and size
@@ -407,6 +427,76 @@ paths:
           description: The product.
           content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateProduct
+      summary: Change, archive or restore a product
+      tags: [catalog]
+      x-access: [edit_products]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateProductRequest' } } }
+      responses:
+        '200':
+          description: The product.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteProduct
+      summary: Delete a product, or archive it when a movement or a document refers to it
+      tags: [catalog]
+      x-access: [edit_products]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: What happened to the product.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductDeletion' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /products/{id}/barcodes:
+    post:
+      operationId: generateProductBarcodes
+      summary: Give each variant without a barcode an in-store EAN-13
+      tags: [catalog]
+      x-access: [edit_products]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The product.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /products/{id}/stock:
+    get:
+      operationId: getProductStock
+      summary: Read a product's stock, in transit and on order, in every accessible store
+      tags: [stock]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The quantities. An absent variant has 0 of each.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductStock' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /products/{id}/stock-history:
+    get:
+      operationId: listStockHistory
+      summary: List a product's moves in a store, summed by document, newest first
+      tags: [stock]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Store'
+        - { name: variant, in: query, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of entries.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockHistory' } } }
+        default: { $ref: '#/components/responses/Error' }
   /products/{id}/photos:
     post:
       operationId: addProductPhoto
@@ -427,6 +517,19 @@ paths:
         '200':
           description: The product; an earlier request with this client_uuid added the photo.
           content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /product-sales:
+    get:
+      operationId: listProductSales
+      summary: List the units of each product that a store sold today and in the 6 days before
+      tags: [catalog]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Store'
+      responses:
+        '200':
+          description: Units net of returns. An absent product has 0.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductSalesList' } } }
         default: { $ref: '#/components/responses/Error' }
   /photos/{id}:
     get:
@@ -2423,6 +2526,94 @@ components:
         reorder_point: { $ref: '#/components/schemas/ReorderPoint' }
         variants: { type: array, maxItems: 2500, items: { $ref: '#/components/schemas/VariantSettings' } }
         opening_stock: { $ref: '#/components/schemas/OpeningStock' }
+    OptionRename:
+      type: object
+      required: [old_name, new_name]
+      properties:
+        old_name: { $ref: '#/components/schemas/OptionName' }
+        new_name: { $ref: '#/components/schemas/OptionName' }
+    OptionRenames: { type: array, maxItems: 2500, items: { $ref: '#/components/schemas/OptionRename' } }
+    UpdateProductRequest:
+      description: >-
+        `colors`, `sizes` and `variants` use the names after the renames. Leaving out a colour or
+        size that holds stock gives `invalid_state`. `cost` is ignored without view_cost.
+        `photo_paths` reorders the product's photos and deletes those that it leaves out.
+      type: object
+      properties:
+        client_uuid: { type: string, format: uuid }
+        code: { $ref: '#/components/schemas/ProductCode' }
+        name: { $ref: '#/components/schemas/ProductName' }
+        category: { $ref: '#/components/schemas/ProductCategory' }
+        cost: { $ref: '#/components/schemas/Price' }
+        retail_price: { $ref: '#/components/schemas/Price' }
+        wholesale_price: { $ref: '#/components/schemas/Price' }
+        colors: { $ref: '#/components/schemas/OptionNames' }
+        sizes: { $ref: '#/components/schemas/OptionNames' }
+        color_renames: { $ref: '#/components/schemas/OptionRenames' }
+        size_renames: { $ref: '#/components/schemas/OptionRenames' }
+        reorder_point: { $ref: '#/components/schemas/ReorderPoint' }
+        variants: { type: array, maxItems: 2500, items: { $ref: '#/components/schemas/VariantSettings' } }
+        photo_paths: { type: array, maxItems: 10, uniqueItems: true, items: { type: string, maxLength: 100 } }
+        archived: { type: boolean }
+    ProductDeletion:
+      type: object
+      required: [id, archived]
+      properties:
+        id: { type: string, format: uuid }
+        archived: { type: boolean, description: The product was archived instead of deleted. }
+    ProductSort: { type: string, enum: [newest, stock, sales] }
+    ProductList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Product' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ProductSales:
+      type: object
+      required: [product_id, units_sold]
+      properties:
+        product_id: { type: string, format: uuid }
+        units_sold: { type: integer }
+    ProductSalesList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ProductSales' } }
+    VariantStock:
+      type: object
+      required: [store_id, variant_id, qty, in_transit_qty, on_order_qty]
+      properties:
+        store_id: { type: string, format: uuid }
+        variant_id: { type: string, format: uuid }
+        qty: { type: integer }
+        in_transit_qty: { type: integer, description: Sent to this store and not yet received. }
+        on_order_qty: { type: integer, description: Ordered from suppliers and not yet received. }
+    ProductStock:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VariantStock' } }
+    StockHistoryEntry:
+      type: object
+      required: [ref_type, ref_id, reason, note, variant_ids, delta, remaining_qty, occurred_at, created_by_name]
+      properties:
+        ref_type: { $ref: '#/components/schemas/DocumentType' }
+        ref_id: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/StockMoveReason' }
+        note: { type: string, description: The AdjustmentReason of an adjustment. }
+        document_number: { type: string }
+        counterparty_name: { type: string, description: 'The customer, the supplier or the other store.' }
+        variant_ids: { type: array, items: { type: string, format: uuid } }
+        delta: { type: integer }
+        remaining_qty: { type: integer, description: 'The stock of the product, or of `variant`, after this entry.' }
+        occurred_at: { type: string, format: date-time }
+        created_by_name: { type: string }
+    StockHistory:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockHistoryEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
     PhotoUpload:
       type: object
       required: [file]

@@ -38,6 +38,32 @@ func ListStockLevels(db *gorm.DB, actor authz.Actor, params api.ListStockLevelsP
 	return api.StockLevelList{Items: lo.Map(levels, toStockLevelResponse), NextCursor: nextCursor}, err
 }
 
+const productStockSQL = `
+	SELECT store_id, variant_id, sum(qty) AS qty, sum(in_transit_qty) AS in_transit_qty, sum(on_order_qty) AS on_order_qty
+	FROM (
+		SELECT store_id, variant_id, qty, 0, 0 FROM variants JOIN stock_levels ON variant_id = variants.id
+		WHERE variants.product_id = @product_id
+		UNION ALL
+		SELECT to_store, variant_id, 0, qty, 0 FROM transfer_lines JOIN transfers ON transfers.id = transfer_id
+		WHERE product_id = @product_id AND status = 'sent'
+		UNION ALL
+		SELECT store_id, variant_id, 0, 0, qty_ordered - qty_received FROM purchase_lines JOIN purchase_orders ON purchase_orders.id = po_id
+		WHERE product_id = @product_id AND status IN ('ordered', 'partial')
+	) AS quantity (store_id, variant_id, qty, in_transit_qty, on_order_qty)
+	WHERE store_id = ANY(@store_ids)
+	GROUP BY store_id, variant_id`
+
+// GetProductStock returns what each accessible store holds and expects of a product.
+func GetProductStock(db *gorm.DB, actor authz.Actor, productID uuid.UUID) (api.ProductStock, error) {
+	if _, err := takeProduct(db, actor, productID); err != nil {
+		return api.ProductStock{}, err
+	}
+	items := []api.VariantStock{}
+	arguments := map[string]any{"product_id": productID, "store_ids": database.UUIDArray(actor.StoreIDs)}
+	err := db.Raw(productStockSQL, arguments).Scan(&items).Error
+	return api.ProductStock{Items: items}, err
+}
+
 // ListStockMoves returns a page of a store's moves, newest first.
 func ListStockMoves(db *gorm.DB, actor authz.Actor, params api.ListStockMovesParams) (api.StockMoveList, error) {
 	query, err := selectStockMoves(db, actor, params.Store, params.Product, params.Variant)

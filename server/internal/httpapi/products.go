@@ -27,6 +27,45 @@ func (s *Server) GetProduct(c *gin.Context, id uuid.UUID) {
 	renderResult(c, http.StatusOK, product, err)
 }
 
+func (s *Server) ListProducts(c *gin.Context, params api.ListProductsParams) {
+	if !bindParams(c, params) {
+		return
+	}
+	products, err := catalog.ListProducts(s.getDB(c), getActor(c), params)
+	renderResult(c, http.StatusOK, products, err)
+}
+
+func (s *Server) UpdateProduct(c *gin.Context, id uuid.UUID) {
+	var request api.UpdateProductRequest
+	if !bindJSON(c, &request) {
+		return
+	}
+	product, err := catalog.UpdateProduct(s.getDB(c), s.getPhotoStorage(), getActor(c), id, request)
+	s.renderProductChange(c, id, product, err)
+}
+
+func (s *Server) DeleteProduct(c *gin.Context, id uuid.UUID) {
+	deletion, err := catalog.DeleteProduct(s.getDB(c), s.getPhotoStorage(), getActor(c), id)
+	s.renderProductChange(c, id, deletion, err)
+}
+
+func (s *Server) GenerateProductBarcodes(c *gin.Context, id uuid.UUID) {
+	product, err := catalog.GenerateProductBarcodes(s.getDB(c), getActor(c), id)
+	s.renderProductChange(c, id, product, err)
+}
+
+func (s *Server) renderProductChange(c *gin.Context, productID uuid.UUID, body any, err error) {
+	if err == nil {
+		s.publishEvent(c, api.DocumentTypeProduct, productID, nil)
+	}
+	renderResult(c, http.StatusOK, body, err)
+}
+
+func (s *Server) ListProductSales(c *gin.Context, params api.ListProductSalesParams) {
+	sales, err := catalog.ListProductSales(s.getDB(c), getActor(c), params.Store)
+	renderResult(c, http.StatusOK, sales, err)
+}
+
 func (s *Server) ListProductChanges(c *gin.Context, params api.ListProductChangesParams) {
 	if !bindParams(c, params) {
 		return

@@ -4,6 +4,7 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/catalog"
@@ -43,4 +44,17 @@ func (s *Server) ListStockMoves(c *gin.Context, params api.ListStockMovesParams)
 	}
 	moves, err := catalog.ListStockMoves(s.getDB(c), getActor(c), params)
 	renderResult(c, http.StatusOK, moves, err)
+}
+
+func (s *Server) GetProductStock(c *gin.Context, id uuid.UUID) {
+	stock, err := catalog.GetProductStock(s.getDB(c), getActor(c), id)
+	renderResult(c, http.StatusOK, stock, err)
+}
+
+func (s *Server) ListStockHistory(c *gin.Context, id uuid.UUID, params api.ListStockHistoryParams) {
+	if !bindParams(c, params) {
+		return
+	}
+	history, err := catalog.ListStockHistory(s.getDB(c), getActor(c), id, params)
+	renderResult(c, http.StatusOK, history, err)
 }

@@ -11,6 +11,9 @@ import (
 // MaxVariantCount is the limit of colours × sizes of one product.
 const MaxVariantCount = 2500
 
+// AuditActionCostChanged records a new cost. Its cost details are old_cost and new_cost.
+const AuditActionCostChanged = "product_cost_changed"
+
 // Pair is the colour and size of a variant. A product without colours or sizes has "" there.
 type Pair struct {
 	Color string
@@ -62,5 +65,5 @@ func NormalizeProduct(product *model.Product) {
 	product.Name = text.Normalize(product.Name)
 	product.Category = text.Normalize(product.Category)
 	product.CodeKey = text.FoldCase(product.Code)
-	product.SearchText = text.BuildSearchText(product.Code, product.Name, product.Category)
+	product.SearchText = text.BuildSearchText(product.Code, product.Name)
 }
