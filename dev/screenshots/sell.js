@@ -65,6 +65,7 @@ scene('payment', async context => {
   await openCheckout(context);
   await app.getByLabel(t('common:discount')).fill('12');
   await app.getByTestId('payment-amount-0').fill('300');
+  await app.getByTestId('payment-amount-0').blur();
   await app.getByLabel(t('common:note')).scrollIntoViewIfNeeded();
 });
 
@@ -85,6 +86,7 @@ stateScene('split-payment', async context => {
   await app.getButton(t('sell:payment.split')).click();
   await app.getByTestId('payment-amount-0').fill('400');
   await app.getByTestId('payment-amount-1').fill('200');
+  await app.getByTestId('payment-amount-1').blur();
   await app.getByLabel(t('common:note')).scrollIntoViewIfNeeded();
 });
 

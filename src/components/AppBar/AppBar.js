@@ -18,12 +18,10 @@ export function AppBar({ title, subtitle, action, backIcon = 'chevron-left', onB
   const [actionWidth, setActionWidth] = useState(0);
   const hasBackButton = onBack !== null && !isDetailPane;
   const isCloseButton = backIcon === 'close';
-  // Both sides take the action's width, which keeps the title centred on the bar.
-  const sideStyle = { minWidth: Math.max(actionWidth, sizes.touchTarget) };
 
   return (
     <View style={[styles.bar, { paddingHorizontal: margin - spacing.md }]}>
-      <View style={sideStyle}>
+      <View style={[styles.back, { flexBasis: actionWidth }]}>
         {hasBackButton ? (
           <IconButton
             icon={backIcon}
@@ -57,6 +55,8 @@ export function AppBar({ title, subtitle, action, backIcon = 'chevron-left', onB
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
+  // The back side mirrors the action's width to centre the title, and shrinks before the title does.
+  back: { minWidth: sizes.touchTarget, flexShrink: 10000 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   action: { minWidth: sizes.touchTarget },
 });

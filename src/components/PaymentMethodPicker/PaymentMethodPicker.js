@@ -17,7 +17,7 @@ export const PAYMENT_METHOD_ICONS = {
 };
 
 /** `isCompact` draws a SegmentedControl instead of four tiles. */
-export function PaymentMethodPicker({ label, value, onChange, isCompact, style }) {
+export function PaymentMethodPicker({ label, value, onChange, isCompact, disabled, style }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const options = PAYMENT_METHODS.map(method => ({
@@ -32,6 +32,7 @@ export function PaymentMethodPicker({ label, value, onChange, isCompact, style }
         options={options}
         value={value}
         onChange={onChange}
+        disabled={disabled}
         style={style}
       />
     );
@@ -48,6 +49,7 @@ export function PaymentMethodPicker({ label, value, onChange, isCompact, style }
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
+              disabled={disabled}
               onPress={() => onChange(option.value)}
               style={[styles.method, isSelected && styles.selected]}
             >

@@ -5,7 +5,16 @@ import { FieldFrame } from '../Field/FieldFrame';
 import { Text } from '../Text/Text';
 
 /** `options` are `{value, label}`. With `isCompact` each segment is as wide as its label. */
-export function SegmentedControl({ label, options, value, onChange, isCompact, style, testID }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact,
+  disabled,
+  style,
+  testID,
+}) {
   const styles = useStyles();
 
   return (
@@ -18,6 +27,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact, s
               key={option.value}
               role="radio"
               aria-checked={isSelected}
+              disabled={disabled}
               onPress={() => onChange(option.value)}
               hitSlop={{ top: 3, bottom: 3 }}
               style={({ pressed }) => [

@@ -42,7 +42,9 @@ const toastConfig = {
 /** Draws the messages of `showToast`. Render it once, above the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -11,19 +11,9 @@ import { CartPane } from './CartPane';
 import { SellHeader } from './SellHeader';
 import { useCartPickerProps } from './useCartPickerProps';
 
-const SellPicker = observer(function SellPicker({ pickerRef, onAddProduct, onQuickAdd }) {
-  const pickerProps = useCartPickerProps();
-
-  return (
-    <ProductPicker
-      {...pickerProps}
-      ref={pickerRef}
-      addsSingleVariant
-      onAddProduct={onAddProduct}
-      bottomPadding={sizes.floatingClearance}
-      renderHeader={searchBar => <SellHeader searchBar={searchBar} onQuickAdd={onQuickAdd} />}
-    />
-  );
+// Only this component observes the quantities, so the props from SellScreen keep their identity.
+const CartPicker = observer(function CartPicker({ pickerRef, ...pickerProps }) {
+  return <ProductPicker {...useCartPickerProps()} {...pickerProps} ref={pickerRef} />;
 });
 
 export const SellScreen = observer(function SellScreen({ navigation }) {
@@ -44,7 +34,10 @@ export const SellScreen = observer(function SellScreen({ navigation }) {
     <Screen isScrollable={false} isFullWidth>
       <View style={[styles.panes, cart.isSaving && styles.locked]}>
         <View style={styles.picker}>
-          <SellPicker
+          <CartPicker
+            addsSingleVariant
+            bottomPadding={sizes.floatingClearance}
+            renderHeader={searchBar => <SellHeader searchBar={searchBar} />}
             pickerRef={pickerRef}
             onAddProduct={canAddProducts ? () => navigation.navigate('ProductForm') : undefined}
           />
