@@ -29,10 +29,11 @@ export const usePurchase = purchaseId =>
   });
 
 /** Updates the order `purchaseId`, or creates one when it is undefined. */
-export const useSavePurchase = purchaseId =>
-  useIdempotentMutation((client, request) =>
-    purchaseId ? updatePurchase(client, purchaseId, request) : createPurchase(client, request),
-  );
+export function useSavePurchase(purchaseId) {
+  const creation = useIdempotentMutation(createPurchase);
+  const update = useApiMutation((client, request) => updatePurchase(client, purchaseId, request));
+  return purchaseId ? update : creation;
+}
 
 export const useChangePurchaseStatus = (purchaseId, action) =>
   useApiMutation(client => changePurchaseStatus(client, purchaseId, action));

@@ -32,10 +32,11 @@ export const useSupplierEntries = supplierId =>
   );
 
 /** Updates the supplier `supplierId`, or creates one when it is undefined. */
-export const useSaveSupplier = supplierId =>
-  useIdempotentMutation((client, request) =>
-    supplierId ? updateSupplier(client, supplierId, request) : createSupplier(client, request),
-  );
+export function useSaveSupplier(supplierId) {
+  const creation = useIdempotentMutation(createSupplier);
+  const update = useApiMutation((client, request) => updateSupplier(client, supplierId, request));
+  return supplierId ? update : creation;
+}
 
 export const useDeleteSupplier = supplierId =>
   useApiMutation(client => deleteSupplier(client, supplierId));

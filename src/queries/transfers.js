@@ -31,10 +31,11 @@ export const useTransfer = transferId =>
   });
 
 /** Updates the draft `transferId`, or creates a transfer when it is undefined. */
-export const useSaveTransfer = transferId =>
-  useIdempotentMutation((client, request) =>
-    transferId ? updateTransfer(client, transferId, request) : createTransfer(client, request),
-  );
+export function useSaveTransfer(transferId) {
+  const creation = useIdempotentMutation(createTransfer);
+  const update = useApiMutation((client, request) => updateTransfer(client, transferId, request));
+  return transferId ? update : creation;
+}
 
 export const useChangeTransferStatus = (transferId, action) =>
   useApiMutation(client => changeTransferStatus(client, transferId, action));

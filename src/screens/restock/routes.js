@@ -1,1 +1,3 @@
-export const routes = [];
+import { RestockScreen } from './RestockScreen';
+
+export const routes = [{ name: 'Restock', component: RestockScreen, access: ['purchases'] }];

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppBarAction,
+  Avatar,
+  CardList,
+  EmptyState,
+  ListCard,
+  ListItem,
+  QueryState,
+  Screen,
+  SegmentedControl,
+} from '../../components';
+import { useFormat } from '../../context/FormatContext';
+import { usePurchases } from '../../queries/purchases';
+import { useSupplier, useSupplierEntries } from '../../queries/suppliers';
+import { isPositiveAmount } from '../../utils/money';
+import { HeadlineFigure } from '../documentLines/HeadlineFigure';
+import { LoadedScreen } from '../documentLines/LoadedScreen';
+import { PurchaseRow } from '../purchases/PurchaseRow';
+import { getBalanceDisplay } from './describeBalance';
+import { SupplierActions } from './SupplierActions';
+import { SupplierEntryRow } from './SupplierEntryRow';
+
+function SupplierOverview({ supplier }) {
+  const { t } = useTranslation('suppliers');
+  const { formatMoney } = useFormat();
+  const balance = supplier.balance && getBalanceDisplay(supplier.balance);
+
+  return (
+    <ListCard>
+      <ListItem
+        leading={<Avatar name={supplier.name} size={48} />}
+        title={supplier.name}
+        subtitle={[supplier.phone, supplier.note].filter(Boolean).join('\n')}
+      />
+      {balance ? (
+        <HeadlineFigure
+          label={t(`balance.${balance.kind}`)}
+          value={formatMoney(balance.amount)}
+          color={balance.color}
+        />
+      ) : null}
+    </ListCard>
+  );
+}
+
+function SupplierBody({ supplier, refetchSupplier }) {
+  const { t } = useTranslation('suppliers');
+  const navigation = useNavigation();
+  const { formatMoney } = useFormat();
+  const [tab, setTab] = useState('history');
+  const entries = useSupplierEntries(supplier.id);
+  const purchases = usePurchases({ supplier: supplier.id });
+  const query = tab === 'history' ? entries : purchases;
+  const openPurchase = purchaseId => navigation.navigate('PurchaseDetail', { purchaseId });
+  const hasOpeningBalance =
+    Boolean(supplier.opening_balance) && isPositiveAmount(supplier.opening_balance);
+  const showsOpeningBalance =
+    tab === 'history' && hasOpeningBalance && entries.isSuccess && !entries.hasNextPage;
+
+  const renderItem = ({ item }) =>
+    tab === 'history' ? (
+      <SupplierEntryRow entry={item} onPress={item.po_id && (() => openPurchase(item.po_id))} />
+    ) : (
+      <PurchaseRow purchase={item} onPress={() => openPurchase(item.id)} />
+    );
+
+  return (
+    <CardList
+      data={query.items}
+      renderItem={renderItem}
+      header={
+        <>
+          <SupplierOverview supplier={supplier} />
+          <SegmentedControl
+            options={[
+              { value: 'history', label: t('history') },
+              { value: 'purchases', label: t('purchases:list.title') },
+            ]}
+            value={tab}
+            onChange={setTab}
+          />
+        </>
+      }
+      empty={
+        <QueryState
+          query={query}
+          isEmpty={!showsOpeningBalance}
+          empty={<EmptyState icon="truck-outline" message={t(`empty.${tab}`)} />}
+        />
+      }
+      footer={
+        showsOpeningBalance && (
+          <ListCard>
+            <ListItem
+              icon="book-open-outline"
+              title={t('openingBalance')}
+              value={formatMoney(supplier.opening_balance, { signed: true })}
+            />
+          </ListCard>
+        )
+      }
+      onRefresh={() => Promise.all([refetchSupplier(), query.refresh()])}
+      isRefreshing={query.isRefreshing}
+      onLoadMore={query.loadMore}
+      isLoadingMore={query.isLoadingMore}
+    />
+  );
+}
+
+export function SupplierDetail({ supplierId }) {
+  const { t } = useTranslation('suppliers');
+  const navigation = useNavigation();
+  const query = useSupplier(supplierId);
+
+  return (
+    <LoadedScreen query={query} title={t('purchases:supplier')}>
+      {supplier => (
+        <Screen
+          title={t('purchases:supplier')}
+          action={
+            <AppBarAction
+              label={t('common:edit')}
+              onPress={() => navigation.navigate('SupplierForm', { supplierId })}
+            />
+          }
+          footer={<SupplierActions supplier={supplier} />}
+          isScrollable={false}
+        >
+          <SupplierBody supplier={supplier} refetchSupplier={query.refetch} />
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}
+
+export function SupplierDetailScreen({ route }) {
+  const { supplierId } = route.params;
+  return <SupplierDetail key={supplierId} supplierId={supplierId} />;
+}
