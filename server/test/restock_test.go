@@ -69,3 +69,16 @@ func TestRestockNamesTheLatestSupplier(t *testing.T) {
 
 	assert.Equal(t, &latestPurchase.SupplierID, listRestockSuggestions(shop)[0].LastSupplierID)
 }
+
+func TestRestockCoversTheNetSalesOfThirtyDays(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	variantID := createStockedProduct(shop, 21, apitest.JSON{"reorder_point": 3}).Variants[0].ID
+	sellVariant(shop, variantID, 5, "50", apitest.JSON{"sold_at": apitest.StartTime.AddDate(0, 0, -30)})
+	returnUnits(shop, sellVariant(shop, variantID, 16, "50", apitest.JSON{"sold_at": apitest.StartTime.AddDate(0, 0, -29)}), 2)
+
+	variant := listRestockSuggestions(shop)[0].Variants[0]
+
+	assert.Equal(t, 14, variant.UnitsSold)
+	assert.Equal(t, 12, variant.SuggestedQty)
+}
