@@ -14,9 +14,8 @@ import (
 	"sizerun.app/server/internal/ledger"
 	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/money"
+	"sizerun.app/server/internal/productrule"
 )
-
-const auditActionCostChanged = "product_cost_changed"
 
 // ListProductCosts returns the cost of each product that request names.
 func ListProductCosts(db *gorm.DB, actor authz.Actor, request api.ListProductCostsRequest) (api.ProductCostList, error) {
@@ -104,7 +103,7 @@ func updateProductCosts(tx *gorm.DB, actor authz.Actor, purchaseNumber string, m
 	}
 	return ledger.RecordAuditEntries(tx, actor, lo.Map(offers, func(offer api.CostOffer, _ int) ledger.AuditEntry {
 		return ledger.AuditEntry{
-			Action: auditActionCostChanged, RefType: api.DocumentTypeProduct, RefID: offer.ProductID,
+			Action: productrule.AuditActionCostChanged, RefType: api.DocumentTypeProduct, RefID: offer.ProductID,
 			Details:     map[string]any{"product_code": offer.ProductCode, "product_name": offer.ProductName, "purchase_number": purchaseNumber},
 			CostDetails: map[string]any{"old_cost": offer.CurrentCost, "new_cost": offer.AverageCost},
 		}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, PickerField, SearchBar, Sheet } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSaveSupplier, useSuppliers } from '../../queries/suppliers';
 import { spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils/text';
@@ -17,7 +18,7 @@ function SupplierSheet({ isVisible, onClose, selectedId, onSelect }) {
   const { t } = useTranslation('suppliers');
   const [search, setSearch] = useState('');
   const name = search.trim().slice(0, MAX_NAME_LENGTH);
-  const suppliers = useSuppliers(name);
+  const suppliers = useSuppliers(useDebouncedValue(name));
   const submission = useSubmission(useSaveSupplier(), onSelect);
   const isNameListed = suppliers.items.some(
     supplier => normalizeSearchText(supplier.name) === normalizeSearchText(name),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Fab, Inset, ListDetail, Screen, SearchBar } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSuppliers } from '../../queries/suppliers';
 import { useDetailSelection } from '../documentLines/useDetailSelection';
 import { SupplierDetail } from './SupplierDetailScreen';
@@ -10,7 +11,7 @@ import { SupplierList } from './SupplierList';
 export function SuppliersScreen({ navigation }) {
   const { t } = useTranslation('suppliers');
   const [search, setSearch] = useState('');
-  const suppliers = useSuppliers(search.trim());
+  const suppliers = useSuppliers(useDebouncedValue(search.trim()));
   const { selectedId, open } = useDetailSelection('SupplierDetail', 'supplierId');
   const isSelectionListed = suppliers.items.some(supplier => supplier.id === selectedId);
 
