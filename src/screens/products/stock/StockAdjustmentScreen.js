@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  countUnits,
+  FieldFrame,
+  QuantityGrid,
+  Screen,
+  showToast,
+} from '../../../components';
+import { useFormat } from '../../../context/FormatContext';
+import { useStores } from '../../../context/StoresContext';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useCreateStockAdjustment } from '../../../queries/stock';
+import { getErrorMessage, getFailingLines } from '../../../utils/errors';
+import { formatVariantName } from '../../../utils/text';
+import { CachedProduct } from '../CachedProduct';
+import { FieldSet } from '../FieldSet';
+import { ProductHeading } from '../ProductHeading';
+import { selectStockedVariants, useStoreStock } from './useStoreStock';
+
+const SIGNS_BY_REASON = { damaged: -1, lost: -1, found: 1, opening_stock: 1 };
+
+function describeError(t, error, product) {
+  const failingLines = getFailingLines(error);
+  const variant = product.variants.find(candidate => failingLines[candidate.id]);
+  if (!variant) {
+    return getErrorMessage(error);
+  }
+  return t('adjustment.insufficientStock', {
+    name: formatVariantName(variant) || product.name,
+    qty: failingLines[variant.id].available_qty,
+  });
+}
+
+const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, variantId }) {
+  const { t } = useTranslation('products');
+  const { formatNumber } = useFormat();
+  const navigation = useNavigation();
+  const { session } = useStores();
+  const store = session.getStore(storeId ?? session.storeId);
+  const storeStock = useStoreStock(product).stores.find(candidate => candidate.id === store.id);
+  // A single variant comes from a sale that lacks stock, so the piece in hand has been found.
+  const [reason, setReason] = useState(variantId ? 'found' : 'damaged');
+  const [quantities, setQuantities] = useState({});
+  const adjustment = useCreateStockAdjustment();
+
+  const getQty = id => storeStock?.getQty(id) ?? 0;
+  const stockedProduct = selectStockedVariants(product, getQty);
+  const onlyVariant = stockedProduct.variants.find(variant => variant.id === variantId);
+  const variants = onlyVariant ? [onlyVariant] : stockedProduct.variants;
+  const sign = SIGNS_BY_REASON[reason];
+  const unitCount = countUnits(variants, quantities);
+  const { allowLeave } = useUnsavedChangesGuard(unitCount > 0);
+
+  const getCaption = ({ id }) => {
+    const qtyText = formatNumber(getQty(id));
+    return quantities[id]
+      ? `${qtyText} → ${formatNumber(getQty(id) + sign * quantities[id])}`
+      : t('history.remaining', { qty: qtyText });
+  };
+
+  const save = () => {
+    // Each variant has one line, so its ID also identifies the line in a refusal.
+    const lines = variants
+      .filter(({ id }) => quantities[id] > 0)
+      .map(({ id }) => ({ id, variant_id: id, delta: sign * quantities[id] }));
+    const onSuccess = () => {
+      showToast(t('adjustment.saved'));
+      allowLeave();
+      navigation.goBack();
+    };
+    adjustment.mutate({ store_id: store.id, reason, lines }, { onSuccess });
+  };
+
+  const footer = (
+    <>
+      {adjustment.error ? (
+        <Banner tone="error" message={describeError(t, adjustment.error, product)} />
+      ) : null}
+      <Button
+        label={t(adjustment.isRequestFrozen ? 'common:retry' : 'adjustment.save')}
+        amount={unitCount > 0 ? (sign > 0 ? '+' : '') + formatNumber(sign * unitCount) : undefined}
+        disabled={unitCount === 0}
+        isLoading={adjustment.isPending}
+        onPress={save}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('adjustment.title')} subtitle={store.name} backIcon="close" footer={footer}>
+      <ProductHeading product={product} />
+      <FieldSet isLocked={adjustment.isPending || adjustment.isRequestFrozen}>
+        <Card>
+          <FieldFrame
+            label={t('adjustment.reason')}
+            helper={t(sign > 0 ? 'adjustment.increaseHint' : 'adjustment.decreaseHint')}
+          >
+            <ChipRow isWrapping>
+              {Object.keys(SIGNS_BY_REASON).map(value => (
+                <Chip
+                  key={value}
+                  label={t(`reasons.${value}`)}
+                  isSelected={value === reason}
+                  onPress={() => setReason(value)}
+                />
+              ))}
+            </ChipRow>
+          </FieldFrame>
+        </Card>
+        <Card>
+          <QuantityGrid
+            product={{ ...stockedProduct, variants }}
+            quantities={quantities}
+            onChange={changes => setQuantities(current => ({ ...current, ...changes }))}
+            getCaption={getCaption}
+            hasSizeRuns={reason === 'opening_stock'}
+          />
+        </Card>
+      </FieldSet>
+    </Screen>
+  );
+});
+
+/** Params: `productId`, and optionally `storeId` and the one `variantId` to correct. */
+export function StockAdjustmentScreen({ route }) {
+  const { t } = useTranslation('products');
+  const { productId, storeId, variantId } = route.params;
+  return (
+    <CachedProduct productId={productId} title={t('adjustment.title')}>
+      {product => <AdjustmentForm product={product} storeId={storeId} variantId={variantId} />}
+    </CachedProduct>
+  );
+}
