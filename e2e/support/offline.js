@@ -14,7 +14,7 @@ async function sellFirstVariant(app, product, qty = 1) {
     await app.getByTestId('cart-bar').click();
   }
   await app.getByTestId('save-order').click();
-  await expect(app.getButton('New sale')).toBeVisible();
+  await expect(app.getByTestId('new-sale')).toBeVisible();
 }
 
 /** Waits until the product's tile shows its stock, which means that both are cached. */

@@ -107,8 +107,10 @@ export const QueueSender = QueueStorage.named('QueueSender')
 
       /** Throws only a transient failure. A report that the server refuses is tried on each run. */
       async reportEntry(entry) {
+        // Lost access to the store may be the cause, and would get the report refused as well.
+        const storeId = getRoot(self).session.getStore(entry.storeId)?.id;
         try {
-          await reportRejectedEntry(client, entry);
+          await reportRejectedEntry(client, entry, storeId);
         } catch (error) {
           if (error.isTransient) {
             throw error;

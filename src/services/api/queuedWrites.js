@@ -9,11 +9,11 @@ export const sendQueueEntry = (client, entry) =>
   client.post(PATHS_BY_KIND[entry.kind](entry), entry.request);
 
 /** Records a rejected queue entry in the audit log. */
-export const reportRejectedEntry = (client, entry) =>
+export const reportRejectedEntry = (client, entry, storeId) =>
   client.post('/rejected-requests', {
     client_uuid: entry.clientUuid,
-    store_id: entry.storeId,
+    store_id: storeId,
     kind: entry.kind,
     error_code: entry.error.code,
-    request: entry.request,
+    request: { ...entry.request, customer_id: entry.customerId ?? undefined },
   });
