@@ -1,0 +1,56 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  Divider,
+  Fieldset,
+  Figure,
+  FormAmountField,
+  FormTextField,
+  Row,
+  Text,
+} from '../../components';
+import { MAX_NOTE_LENGTH } from '../../constants/limits';
+import { useFormat } from '../../context/FormatContext';
+import { spacing } from '../../theme';
+import { subtractAmounts } from '../../utils/money';
+import { VarianceBadge } from './VarianceBadge';
+
+export function DrawerCountCard({ control, expectedCash, isDisabled }) {
+  const { t } = useTranslation('cash');
+  const { formatMoney } = useFormat();
+  const countedCash = useWatch({ control, name: 'counted_cash' });
+
+  return (
+    <Card gap={spacing.md}>
+      <Figure
+        label={t('dayClose.expected')}
+        value={formatMoney(expectedCash)}
+        testID="expected-cash"
+      />
+      <Divider />
+      <Fieldset isDisabled={isDisabled}>
+        <FormAmountField
+          control={control}
+          name="counted_cash"
+          label={t('dayClose.counted')}
+          helper={t('dayClose.countedHelp')}
+          rules={{ required: t('dayClose.countedRequired') }}
+        />
+        {countedCash ? (
+          <Row justify="space-between" aria-live="polite">
+            <Text weight="medium">{t('dayClose.variance')}</Text>
+            <VarianceBadge variance={subtractAmounts(countedCash, expectedCash)} />
+          </Row>
+        ) : null}
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('common:note')}
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </Fieldset>
+    </Card>
+  );
+}
