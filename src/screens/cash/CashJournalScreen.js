@@ -43,7 +43,11 @@ function CashEntryPane({ entry, onOpenDocument }) {
         <CashEntryDetails entry={entry} />
       </Card>
       {onOpenDocument ? (
-        <Button variant="tonal" label={t(`entry.open.${entry.ref_type}`)} onPress={onOpenDocument} />
+        <Button
+          variant="tonal"
+          label={t(`entry.open.${entry.ref_type}`)}
+          onPress={onOpenDocument}
+        />
       ) : null}
     </Screen>
   );

@@ -30,7 +30,9 @@ export function CashMovementButton(buttonProps) {
   const { session } = useStores();
   const [isOpen, setIsOpen] = useState(false);
   const { mutateAsync, isRequestFrozen } = useCreateCashEntry();
-  const form = useForm({ defaultValues: { kind: 'cash_in', amount: '', method: 'cash', note: '' } });
+  const form = useForm({
+    defaultValues: { kind: 'cash_in', amount: '', method: 'cash', note: '' },
+  });
   const { control } = form;
   const [kind, amount] = form.watch(['kind', 'amount']);
 

@@ -32,7 +32,10 @@ export function CashSummaryCard({ summary, range, method }) {
           value={formatMoney(summary.money_in, { signed: true })}
           valueColor={isPositiveAmount(summary.money_in) ? 'success' : 'text'}
         />
-        <SummaryRow label={t('journal.moneyOut')} value={formatMoney(negateAmount(summary.money_out))} />
+        <SummaryRow
+          label={t('journal.moneyOut')}
+          value={formatMoney(negateAmount(summary.money_out))}
+        />
       </Column>
     </Card>
   );

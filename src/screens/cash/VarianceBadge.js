@@ -10,7 +10,9 @@ export function VarianceBadge({ variance, isDense }) {
   const { formatMoney } = useFormat();
 
   if (isZeroAmount(variance)) {
-    return <StatusBadge isDense={isDense} tone="success" icon="check" label={t('dayClose.exact')} />;
+    return (
+      <StatusBadge isDense={isDense} tone="success" icon="check" label={t('dayClose.exact')} />
+    );
   }
   return isNegativeAmount(variance) ? (
     <StatusBadge

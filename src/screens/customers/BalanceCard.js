@@ -40,7 +40,10 @@ export const BalanceCard = observer(function BalanceCard({ customer, onWriteOff 
 
   const badge = hasDebt ? (
     debtAge && (
-      <StatusBadge tone={debtAge.tone} label={t('detail.oldestDebt', { count: debtAge.dayCount })} />
+      <StatusBadge
+        tone={debtAge.tone}
+        label={t('detail.oldestDebt', { count: debtAge.dayCount })}
+      />
     )
   ) : (
     <StatusBadge tone="success" icon="check" label={t('detail.settled')} />

@@ -1,7 +1,14 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormAmountField, FormDateField, SectionHeader, SummaryRow, Text } from '../../components';
+import {
+  Card,
+  FormAmountField,
+  FormDateField,
+  SectionHeader,
+  SummaryRow,
+  Text,
+} from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { spacing } from '../../theme';
 import { isPositiveAmount, ZERO_AMOUNT } from '../../utils/money';

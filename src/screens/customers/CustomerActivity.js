@@ -29,7 +29,9 @@ export const CustomerActivity = observer(function CustomerActivity({ customerId,
     },
     orders: {
       query: useOrders({ customer: customerId }, { enabled: tabName === 'orders' }),
-      renderItem: ({ item }) => <OrderRow hasDate order={item} onPress={getDocumentLink('order', item.id)} />,
+      renderItem: ({ item }) => (
+        <OrderRow hasDate order={item} onPress={getDocumentLink('order', item.id)} />
+      ),
     },
     payments: {
       query: usePayments(customerId, { enabled: tabName === 'payments' }),

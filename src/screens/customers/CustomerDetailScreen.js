@@ -40,9 +40,7 @@ export const CustomerDetail = observer(function CustomerDetail({ customerId }) {
         flex={!hasDebt}
         onPress={() => navigation.navigate('Statement', { customerId })}
       />
-      {hasDebt ? (
-        <Button flex label={t('payment.record')} onPress={startPayment} />
-      ) : null}
+      {hasDebt ? <Button flex label={t('payment.record')} onPress={startPayment} /> : null}
     </Row>
   );
 
@@ -71,13 +69,21 @@ export const CustomerDetail = observer(function CustomerDetail({ customerId }) {
           </>
         }
       />
-      {paymentDraft ? <DebtPaymentSheet key={paymentDraft.clientUuid} draft={paymentDraft}
+      {paymentDraft ? (
+        <DebtPaymentSheet
+          key={paymentDraft.clientUuid}
+          draft={paymentDraft}
+          customer={customer}
+          isVisible={openModal === 'payment'}
+          onClose={closeModal}
+          onRecorded={clientUuid => navigation.navigate('PaymentDetail', { clientUuid })}
+        />
+      ) : null}
+      <WriteOffDialog
         customer={customer}
-        isVisible={openModal === 'payment'}
+        isVisible={openModal === 'writeOff'}
         onClose={closeModal}
-        onRecorded={clientUuid => navigation.navigate('PaymentDetail', { clientUuid })}
-      /> : null}
-      <WriteOffDialog customer={customer} isVisible={openModal === 'writeOff'} onClose={closeModal} />
+      />
     </Screen>
   );
 });

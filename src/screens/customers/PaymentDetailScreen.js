@@ -114,7 +114,11 @@ export const PaymentDetailScreen = observer(function PaymentDetailScreen({ navig
         payment={payment}
         badge={<PaymentStatusBadge payment={payment} entry={entry} />}
       />
-      <VoidPaymentDialog payment={payment} isVisible={isVoiding} onClose={() => setIsVoiding(false)} />
+      <VoidPaymentDialog
+        payment={payment}
+        isVisible={isVoiding}
+        onClose={() => setIsVoiding(false)}
+      />
     </Screen>
   );
 });

@@ -97,7 +97,10 @@ export const StatementScreen = observer(function StatementScreen({ route }) {
       footer={footer}
       isScrollable={false}
     >
-      <QueryState query={query.error ? { ...query, data: undefined } : query} skeleton={<DetailSkeleton isInset />}>
+      <QueryState
+        query={query.error ? { ...query, data: undefined } : query}
+        skeleton={<DetailSkeleton isInset />}
+      >
         {statement => (
           <CardList
             data={statement.entries}

@@ -10,7 +10,9 @@ export const UnsyncedNotice = observer(function UnsyncedNotice({ isRelevant }) {
   const { t } = useTranslation('customers');
   const navigation = useNavigation();
   const { queue } = useStores();
-  const count = queue.entries.filter(entry => entry.kind !== 'customer' && isRelevant(entry)).length;
+  const count = queue.entries.filter(
+    entry => entry.kind !== 'customer' && isRelevant(entry),
+  ).length;
 
   return count > 0 ? (
     <Banner

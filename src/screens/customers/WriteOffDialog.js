@@ -28,7 +28,10 @@ export function WriteOffDialog({ customer, isVisible, onClose }) {
     <ConfirmDialog
       isVisible={isVisible}
       title={t('writeOff.title')}
-      message={t('writeOff.message', { name: customer.name, amount: formatMoney(customer.balance) })}
+      message={t('writeOff.message', {
+        name: customer.name,
+        amount: formatMoney(customer.balance),
+      })}
       confirmLabel={isRequestFrozen ? t('common:retry') : t('writeOff.confirm')}
       // A retry skips validation: the first attempt may already have lowered the balance.
       onConfirm={isRequestFrozen ? () => writeOff() : handleSubmit(writeOff)}

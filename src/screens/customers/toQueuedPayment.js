@@ -15,7 +15,8 @@ export function toQueuedPayment(entry) {
     paid_at: request.paid_at,
     created_by_name: entry.memberName,
     previous_balance: previousBalance,
-    new_balance: previousBalance && maxAmount(subtractAmounts(previousBalance, amount), ZERO_AMOUNT),
+    new_balance:
+      previousBalance && maxAmount(subtractAmounts(previousBalance, amount), ZERO_AMOUNT),
     balance_synced_at: entry.balanceSyncedAt,
   };
 }

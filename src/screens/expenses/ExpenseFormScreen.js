@@ -77,7 +77,11 @@ const ExpenseForm = observer(function ExpenseForm({ expense, onDone, onDirtyChan
       backIcon="close"
       action={
         expense ? (
-          <AppBarAction isDestructive label={t('common:delete')} onPress={() => setIsDeleting(true)} />
+          <AppBarAction
+            isDestructive
+            label={t('common:delete')}
+            onPress={() => setIsDeleting(true)}
+          />
         ) : null
       }
       footer={

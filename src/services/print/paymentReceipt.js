@@ -62,7 +62,8 @@ export function buildPaymentPrintout(payment, { business, store, format }) {
       ${renderSummaryRow(i18n.t('customers:payment.received'), format.formatMoney(payment.amount))}
     </div>
     ${renderAllocations(payment, format)} ${renderBalances(payment, format)}
-    ${payment.note && html`<p class="section multiline">${i18n.t('common:note')}: ${payment.note}</p>`}
+    ${payment.note &&
+    html`<p class="section multiline">${i18n.t('common:note')}: ${payment.note}</p>`}
     ${renderSignatureLine(i18n.t('customers:payment.signature'))} ${renderStoreFooter(store)}`;
 
   const date = format.toStoreDate(payment.paid_at);

@@ -113,7 +113,9 @@ function renderStatement(statement, context) {
         ${!isRoll && renderSignatureLine(i18n.t('common:date'))}
       </div>
       ${renderStoreFooter(store)}
-      <p class="print-date muted">${i18n.t('customers:statement.printedOn', { date: printDate })}</p>
+      <p class="print-date muted">
+        ${i18n.t('customers:statement.printedOn', { date: printDate })}
+      </p>
     </div>
   </article>`;
 }

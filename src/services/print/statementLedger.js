@@ -47,7 +47,9 @@ export function renderSheetLedger(statement, { formatAmount, formatDate }) {
       </tr>
       ${statement.entries.map(renderEntry)}
       <tr class="strong">
-        <td colspan="3">${i18n.t('customers:statement.closingBalanceOn', { date: closingDate })}</td>
+        <td colspan="3">
+          ${i18n.t('customers:statement.closingBalanceOn', { date: closingDate })}
+        </td>
         ${renderAmount(sumAmounts(chargeAmounts))}
         ${renderAmount(negateAmount(sumAmounts(creditAmounts)))}
         ${renderAmount(statement.closing_balance)}
