@@ -17,7 +17,7 @@ export const PAYMENT_METHOD_ICONS = {
 };
 
 /** `isCompact` draws a SegmentedControl instead of four tiles. */
-export function PaymentMethodPicker({ label, value, onChange, isCompact, disabled, style }) {
+export function PaymentMethodPicker({ label, value, onChange, isCompact, style }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const options = PAYMENT_METHODS.map(method => ({
@@ -32,7 +32,6 @@ export function PaymentMethodPicker({ label, value, onChange, isCompact, disable
         options={options}
         value={value}
         onChange={onChange}
-        disabled={disabled}
         style={style}
       />
     );
@@ -49,7 +48,6 @@ export function PaymentMethodPicker({ label, value, onChange, isCompact, disable
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
-              disabled={disabled}
               onPress={() => onChange(option.value)}
               style={[styles.method, isSelected && styles.selected]}
             >

@@ -5,16 +5,7 @@ import { FieldFrame } from '../Field/FieldFrame';
 import { Text } from '../Text/Text';
 
 /** `options` are `{value, label}`. With `isCompact` each segment is as wide as its label. */
-export function SegmentedControl({
-  label,
-  options,
-  value,
-  onChange,
-  isCompact,
-  disabled,
-  style,
-  testID,
-}) {
+export function SegmentedControl({ label, options, value, onChange, isCompact, style, testID }) {
   const styles = useStyles();
 
   return (
@@ -27,7 +18,6 @@ export function SegmentedControl({
               key={option.value}
               role="radio"
               aria-checked={isSelected}
-              disabled={disabled}
               onPress={() => onChange(option.value)}
               hitSlop={{ top: 3, bottom: 3 }}
               style={({ pressed }) => [
