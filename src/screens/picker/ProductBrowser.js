@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { EmptyState, SearchBar, showToast } from '../../components';
+import { EmptyState, SearchBar } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useRefresh } from '../../hooks/useRefresh';
 import { spacing, useLayout } from '../../theme';
 import { addDays } from '../../utils/dates';
-import { formatVariantName } from '../../utils/text';
 import { CatalogPlaceholder } from './CatalogPlaceholder';
 import { CategoryChips } from './CategoryChips';
 import { PickerTile } from './PickerTile';
@@ -19,12 +18,13 @@ const NEW_PRODUCT_DAY_COUNT = 3;
 
 /**
  * The searchable photo grid of a ProductPicker. `renderHeader(searchBar)` replaces the search row;
- * its argument is null when there is nothing to search.
+ * its argument is null when there is nothing to search. `fixedCategory` replaces the category chips.
  */
 export const ProductBrowser = observer(function ProductBrowser({
   renderHeader,
   onPickProduct,
-  onScanVariant,
+  onScan,
+  fixedCategory,
   onAddProduct,
   bottomPadding,
   margin: customMargin,
@@ -37,7 +37,7 @@ export const ProductBrowser = observer(function ProductBrowser({
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState(null);
 
-  const products = catalog.searchProducts({ query, category });
+  const products = catalog.searchProducts({ query, category: fixedCategory ?? category });
   const margin = customMargin ?? layout.margin;
   const isLoading = !catalog.isLoaded && !catalog.error && catalog.products.length === 0;
   const hasGrid = isLoading || catalog.products.length > 0;
@@ -49,10 +49,8 @@ export const ProductBrowser = observer(function ProductBrowser({
   const submitSearch = text => {
     const match = catalog.findByBarcode(text);
     if (match) {
-      const name = `${match.product.name} ${formatVariantName(match.variant)}`.trim();
-      onScanVariant(match.product, match.variant);
+      onScan(match);
       setQuery('');
-      showToast(t('scanned', { name }));
     } else if (text.trim() && products.length === 1) {
       onPickProduct(products[0]);
     } else if (products.length > 0) {
@@ -81,7 +79,9 @@ export const ProductBrowser = observer(function ProductBrowser({
       {hasGrid ? (
         <>
           <View style={styles.categories}>
-            <CategoryChips category={category} onChange={setCategory} margin={margin} />
+            {fixedCategory ? null : (
+              <CategoryChips category={category} onChange={setCategory} margin={margin} />
+            )}
           </View>
           <ProductGrid
             products={products}

@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { sizes, useLayout } from '../../theme';
 import { ProductPicker } from '../picker';
+import { QuickAddSheet } from '../products/QuickAddSheet';
 import { CartBar } from './CartBar';
 import { CartPane } from './CartPane';
 import { SellHeader } from './SellHeader';
@@ -20,6 +21,7 @@ export const SellScreen = observer(function SellScreen({ navigation }) {
   const { cart, catalog, customers, session } = useStores();
   const { isWide } = useLayout();
   const pickerRef = useRef(null);
+  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const canAddProducts = session.hasPermission('edit_products');
   const hasCartPane = isWide && !(catalog.isLoaded && catalog.products.length === 0);
   const { customerId, clientUuid } = cart.current;
@@ -37,7 +39,12 @@ export const SellScreen = observer(function SellScreen({ navigation }) {
           <CartPicker
             addsSingleVariant
             bottomPadding={sizes.floatingClearance}
-            renderHeader={searchBar => <SellHeader searchBar={searchBar} />}
+            renderHeader={searchBar => (
+              <SellHeader
+                searchBar={searchBar}
+                onQuickAdd={canAddProducts ? () => setIsQuickAddOpen(true) : undefined}
+              />
+            )}
             pickerRef={pickerRef}
             onAddProduct={canAddProducts ? () => navigation.navigate('ProductForm') : undefined}
           />
@@ -45,6 +52,13 @@ export const SellScreen = observer(function SellScreen({ navigation }) {
         </View>
         {hasCartPane ? <CartPane /> : null}
       </View>
+      {canAddProducts ? (
+        <QuickAddSheet
+          isVisible={isQuickAddOpen}
+          onClose={() => setIsQuickAddOpen(false)}
+          onCreated={product => pickerRef.current.openProduct(product)}
+        />
+      ) : null}
     </Screen>
   );
 });
