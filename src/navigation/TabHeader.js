@@ -1,10 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OptionSheet, StoreSwitcher, TabAppBar } from '../components';
 import { useStores } from '../context/StoresContext';
 import { ConnectionBanner } from '../screens/queue/ConnectionBanner';
+import { spacing } from '../theme';
 
 const ALL_STORES = 'all';
 
@@ -46,7 +48,7 @@ export const TabHeader = observer(function TabHeader({
         />
         {children}
       </TabAppBar>
-      {hasBanner && <ConnectionBanner />}
+      {hasBanner && <ConnectionBanner style={styles.banner} />}
       <OptionSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -58,3 +60,5 @@ export const TabHeader = observer(function TabHeader({
     </>
   );
 });
+
+const styles = StyleSheet.create({ banner: { paddingVertical: spacing.xs } });

@@ -6,9 +6,11 @@ import { Banner, Inset } from '../../components';
 import { useStores } from '../../context/StoresContext';
 
 /** Returns the Banner's props for the most urgent state, or null when all is well. */
-function describeConnection({ connection, queue }, t) {
-  const { rejectedCount, waitingCount } = queue;
-  const waitingMessage = waitingCount > 0 && t('banner.waiting', { count: waitingCount });
+function describeConnection(connection, entries, t) {
+  const rejectedCount = entries.filter(entry => entry.status === 'rejected').length;
+  const waitingCount = entries.length - rejectedCount;
+  const noun = entries.every(entry => entry.kind === 'order') ? 'sales' : 'records';
+  const waitingMessage = waitingCount > 0 && t(`banner.${noun}.waiting`, { count: waitingCount });
   const isConnected = connection.isOnline && connection.isServerReachable;
   const connectionTitle = t(connection.isOnline ? 'banner.unreachable' : 'banner.offline');
 
@@ -16,7 +18,7 @@ function describeConnection({ connection, queue }, t) {
     return {
       tone: 'error',
       icon: 'alert-circle-outline',
-      title: t('banner.rejected', { count: rejectedCount }),
+      title: t(`banner.${noun}.rejected`, { count: rejectedCount }),
       message: [!isConnected && connectionTitle, waitingMessage].filter(Boolean).join(' '),
     };
   }
@@ -31,23 +33,26 @@ function describeConnection({ connection, queue }, t) {
   return waitingMessage ? { tone: 'primary', icon: 'sync', message: waitingMessage } : null;
 }
 
-/** The app's one banner for the connection and the queue. */
-export const ConnectionBanner = observer(function ConnectionBanner({ hasAction = true }) {
+/**
+ * The app's one banner for the connection and the queue. A screen that lists the queue's entries
+ * itself passes `hasAction={false}`, and gets only the connection.
+ */
+export const ConnectionBanner = observer(function ConnectionBanner({ hasAction = true, style }) {
   const { t } = useTranslation('queue');
   const navigation = useNavigation();
-  const stores = useStores();
-  const banner = describeConnection(stores, t);
+  const { connection, queue } = useStores();
+  const entries = hasAction ? queue.unawaitedEntries : [];
+  const banner = describeConnection(connection, entries, t);
   if (!banner) {
     return null;
   }
-  const action = hasAction &&
-    stores.queue.entries.length > 0 && {
-      actionLabel: t(stores.queue.rejectedCount > 0 ? 'review' : 'view'),
-      onAction: () => navigation.navigate('Queue'),
-    };
+  const action = entries.length > 0 && {
+    actionLabel: t(queue.rejectedCount > 0 ? 'review' : 'view'),
+    onAction: () => navigation.navigate('Queue'),
+  };
 
   return (
-    <Inset>
+    <Inset style={style}>
       <Banner {...banner} {...action} testID="connection-banner" />
     </Inset>
   );
