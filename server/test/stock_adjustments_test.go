@@ -71,3 +71,15 @@ func TestAdjustmentOfAnotherBusinessVariantIsNotFound(t *testing.T) {
 
 	response.RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
+
+func TestOnlyTheOwnerCanBackdateOpeningStock(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	request := buildAdjustmentRequest(shop.Store.ID, createProduct(shop, nil).Variants[0].ID, api.AdjustmentReasonOpeningStock, 5)
+	request.OccurredAt = new(apitest.StartTime.AddDate(0, -1, 0))
+
+	addManagerWithout(shop).Post("/stock-adjustments", request).RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+	adjustment := apitest.Decode[api.StockAdjustment](shop.Post("/stock-adjustments", request))
+
+	assert.Equal(t, *request.OccurredAt, adjustment.Items[0].OccurredAt.UTC())
+}

@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -34,6 +35,8 @@ type adjustment struct {
 	store  authz.Store
 	reason api.AdjustmentReason
 	lines  []api.StockAdjustmentLine
+	// occurredAt is nil for the time of the request.
+	occurredAt *time.Time
 }
 
 // CreateStockAdjustment records opening stock or a correction. The bool is false for a repeat.
@@ -41,11 +44,16 @@ func CreateStockAdjustment(db *gorm.DB, actor authz.Actor, request api.CreateSto
 	if err := checkDeltaSigns(request); err != nil {
 		return api.StockAdjustment{}, false, err
 	}
+	if err := checkBackdating(actor, request); err != nil {
+		return api.StockAdjustment{}, false, err
+	}
 	store, err := actor.GetStore(request.StoreID)
 	if err != nil {
 		return api.StockAdjustment{}, false, err
 	}
-	change := adjustment{id: database.NewID(), store: store, reason: request.Reason, lines: request.Lines}
+	change := adjustment{
+		id: database.NewID(), store: store, reason: request.Reason, lines: request.Lines, occurredAt: request.OccurredAt,
+	}
 	key := buildIdempotencyKey(actor, &request.ClientUUID, "adjust_stock:"+store.ID.String())
 	adjustmentID, isCreated, err := database.RunOnce(db, key, change.id, func(tx *gorm.DB) error {
 		return recordAdjustment(tx, actor, change)
@@ -68,6 +76,19 @@ func checkDeltaSigns(request api.CreateStockAdjustmentRequest) error {
 	return nil
 }
 
+func checkBackdating(actor authz.Actor, request api.CreateStockAdjustmentRequest) error {
+	switch {
+	case request.OccurredAt == nil:
+		return nil
+	case request.Reason != api.AdjustmentReasonOpeningStock:
+		return apperror.InvalidField("occurred_at", "occurred_at requires reason opening_stock; got %s", request.Reason)
+	case !actor.IsOwner():
+		return apperror.Forbidden("only the owner may set occurred_at")
+	default:
+		return nil
+	}
+}
+
 func recordAdjustment(tx *gorm.DB, actor authz.Actor, change adjustment) error {
 	variantIDs := lo.Map(change.lines, func(line api.StockAdjustmentLine, _ int) uuid.UUID { return line.VariantID })
 	variants, err := ledger.LoadVariants(tx, actor, variantIDs)
@@ -79,7 +100,7 @@ func recordAdjustment(tx *gorm.DB, actor authz.Actor, change adjustment) error {
 	}
 	stockChange := ledger.StockChange{
 		Store:  change.store,
-		Source: ledger.Source{Type: api.DocumentTypeAdjustment, ID: change.id, OccurredAt: actor.RequestTime},
+		Source: ledger.Source{Type: api.DocumentTypeAdjustment, ID: change.id, OccurredAt: actor.ResolveDeviceTime(change.occurredAt)},
 		Reason: api.StockMoveReasonAdjustment,
 		Note:   string(change.reason),
 		Lines: lo.Map(change.lines, func(line api.StockAdjustmentLine, _ int) ledger.StockLine {
