@@ -76,7 +76,7 @@ stateScene('edit-error', async ({ app, demo, network, t }) => {
 
 stateScene('edit-rename', async ({ app, demo, t }) => {
   await openEditForm({ app, demo, t });
-  await app.getButton('Oat').click();
+  await app.getByLabel('Oat').click();
   await app.getButton(t('products:status.delete.button')).scrollIntoViewIfNeeded();
 });
 

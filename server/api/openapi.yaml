@@ -2685,6 +2685,10 @@ components:
         client_uuid: { type: string, format: uuid }
         store_id: { type: string, format: uuid }
         reason: { $ref: '#/components/schemas/AdjustmentReason' }
+        occurred_at:
+          description: Backdates `opening_stock` to when the shop's records begin. Owner only.
+          type: string
+          format: date-time
         lines:
           type: array
           minItems: 1

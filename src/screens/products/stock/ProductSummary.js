@@ -31,7 +31,7 @@ export const ProductSummary = observer(function ProductSummary({ product, stores
       photoSize={80}
       subtitle={subtitle.filter(Boolean).join(' · ')}
     >
-      <Row isWrapping style={styles.prices}>
+      <Row isWrapping gap={2} style={styles.prices}>
         {prices.map(({ label, amount }) => (
           <Text key={label} variant="bodySmall" color="textSecondary">
             {label}{' '}
@@ -47,5 +47,5 @@ export const ProductSummary = observer(function ProductSummary({ product, stores
 });
 
 const styles = StyleSheet.create({
-  prices: { alignSelf: 'stretch', columnGap: spacing.sm, rowGap: 2 },
+  prices: { alignSelf: 'stretch', columnGap: spacing.sm },
 });

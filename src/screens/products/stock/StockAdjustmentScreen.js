@@ -7,12 +7,11 @@ import {
   Banner,
   Button,
   Card,
-  Chip,
-  ChipRow,
   countUnits,
   FieldFrame,
   QuantityGrid,
   Screen,
+  SegmentedControl,
   showToast,
 } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
@@ -99,23 +98,16 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
     <Screen title={t('adjustment.title')} subtitle={store.name} backIcon="close" footer={footer}>
       <ProductHeading product={product} />
       <FieldSet isLocked={adjustment.isPending || adjustment.isRequestFrozen}>
-        <Card>
-          <FieldFrame
-            label={t('adjustment.reason')}
-            helper={t(sign > 0 ? 'adjustment.increaseHint' : 'adjustment.decreaseHint')}
-          >
-            <ChipRow isWrapping>
-              {Object.keys(SIGNS_BY_REASON).map(value => (
-                <Chip
-                  key={value}
-                  label={t(`reasons.${value}`)}
-                  isSelected={value === reason}
-                  onPress={() => setReason(value)}
-                />
-              ))}
-            </ChipRow>
-          </FieldFrame>
-        </Card>
+        <FieldFrame helper={t(sign > 0 ? 'adjustment.increaseHint' : 'adjustment.decreaseHint')}>
+          <SegmentedControl
+            options={Object.keys(SIGNS_BY_REASON).map(value => ({
+              value,
+              label: t(`adjustment.reasons.${value}`),
+            }))}
+            value={reason}
+            onChange={setReason}
+          />
+        </FieldFrame>
         <Card>
           <QuantityGrid
             product={{ ...stockedProduct, variants }}
