@@ -32,6 +32,7 @@ func TestRandomTradeAgreesWithTheModel(t *testing.T) {
 				s.sell, s.sell, s.sell, s.sell, s.returnUnits, s.returnUnits, s.voidOrder, s.payOrder,
 				s.payDebt, s.voidDebtPayment, s.addExpense, s.changeExpense,
 				s.receiveGoods, s.receiveGoods, s.paySupplier, s.sendTransfer, s.receiveTransfer,
+				s.countStock, s.postStocktake,
 			}
 			for range stepCount {
 				s.shop.Server.AdvanceTime(stepDuration)
