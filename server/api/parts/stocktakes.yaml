@@ -256,7 +256,7 @@ components:
       properties:
         client_uuid: { type: string, format: uuid }
         store_id: { type: string, format: uuid }
-        category: { type: string, maxLength: 200, description: Absent or blank means all items. }
+        category: { type: string, maxLength: 100, description: Absent or blank means all items. }
     RecordCountsRequest:
       type: object
       required: [lines]
