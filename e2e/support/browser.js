@@ -1,11 +1,12 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it starts no browser interface and so needs less CPU.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    CHROMIUM_NAMES.map(name => path.join(directory, name)),
+  const candidates = CHROMIUM_NAMES.flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(directory => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(fs.existsSync);
   if (!executablePath) {
