@@ -78,6 +78,9 @@ func buildValueRules(schema *openapi3.Schema) []string {
 	if isFreeText(schema) {
 		rules = append(rules, "text")
 	}
+	if schema.Format == "date" || schema.Format == "date-time" {
+		rules = append(rules, "since_1900")
+	}
 	if schema.MinLength > 0 {
 		rules = append(rules, "notblank")
 	}

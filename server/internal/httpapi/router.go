@@ -61,9 +61,12 @@ func logRequest(c *gin.Context) {
 		slog.Int("status", c.Writer.Status()),
 		slog.Int64("duration_ms", time.Since(startTime).Milliseconds()),
 	}
-	level := slog.LevelInfo
 	if hiddenError := c.Errors.Last(); hiddenError != nil {
-		level, attributes = slog.LevelError, append(attributes, slog.String("error", hiddenError.Error()))
+		attributes = append(attributes, slog.String("error", hiddenError.Error()))
+	}
+	level := slog.LevelInfo
+	if c.Writer.Status() >= http.StatusInternalServerError {
+		level = slog.LevelError
 	}
 	slog.LogAttrs(c.Request.Context(), level, "request", attributes...)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"reflect"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"github.com/gin-gonic/gin/binding"
@@ -19,6 +20,7 @@ var ruleDescriptions = map[string]string{
 	"required":        "is required",
 	"notblank":        "must not be blank",
 	"text":            "must be UTF-8 without U+0000",
+	"since_1900":      "must not be before the year 1900",
 	"amount":          "must be from 0 to " + money.MaxTotal.String() + ", in whole minor units of the currency",
 	"positive_amount": "must be above 0",
 	"price":           "must be at most " + money.MaxPrice.String(),
@@ -46,6 +48,9 @@ func init() {
 	lo.Must0(validate.RegisterValidation("notblank", validators.NotBlank))
 	lo.Must0(validate.RegisterValidation("text", func(field validator.FieldLevel) bool {
 		return utf8.ValidString(field.Field().String()) && !strings.ContainsRune(field.Field().String(), 0)
+	}))
+	lo.Must0(validate.RegisterValidation("since_1900", func(field validator.FieldLevel) bool {
+		return field.Field().Interface().(time.Time).Year() >= 1900
 	}))
 	lo.Must0(validate.RegisterValidationCtx("amount", isValidAmount))
 	lo.Must0(validate.RegisterValidation("positive_amount", func(field validator.FieldLevel) bool {
