@@ -1,1 +1,3 @@
-export const routes = [];
+import { AccountScreen } from './AccountScreen';
+
+export const routes = [{ name: 'Account', component: AccountScreen, access: 'user' }];

@@ -1,1 +1,3 @@
-export const routes = [];
+import { AuditLogScreen } from './AuditLogScreen';
+
+export const routes = [{ name: 'AuditLog', component: AuditLogScreen, access: ['view_reports'] }];

@@ -15,7 +15,7 @@ import { getNextFieldProps, NameField } from './CredentialFields';
 import { FormIntro } from './FormIntro';
 import { guessCurrency } from './guessCurrency';
 import { JoinBusinessSheet } from './JoinBusinessSheet';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '../../components/Form/SubmitFooter';
 
 export const CreateBusinessScreen = observer(function CreateBusinessScreen({ navigation }) {
   const { t } = useTranslation('auth');

@@ -7,7 +7,7 @@ const MAX_LOGIN_IDENTIFIER_LENGTH = 254;
 const MAX_NAME_LENGTH = 100;
 const MAX_CODE_LENGTH = 40;
 
-const NOT_BLANK = { validate: value => value.trim() !== '' };
+export const NOT_BLANK = { validate: value => value.trim() !== '' };
 
 /** Returns the `fieldMessages` of `useFormSubmit` for the fields of this file. */
 export function useCredentialMessages() {

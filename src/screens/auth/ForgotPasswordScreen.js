@@ -14,7 +14,7 @@ import {
   useCredentialMessages,
 } from './CredentialFields';
 import { FormIntro } from './FormIntro';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { TextLink } from './TextLink';
 
 function SendCodeStep({ loginIdentifier, onContinue }) {

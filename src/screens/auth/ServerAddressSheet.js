@@ -7,7 +7,7 @@ import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { parseServerAddress } from '../../utils/serverAddress';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../components/Form/FormSheet';
 
 export const ServerAddressSheet = observer(function ServerAddressSheet({ isVisible, onClose }) {
   const { t } = useTranslation('auth');

@@ -18,7 +18,7 @@ import {
 } from './CredentialFields';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { SignInLayout } from './SignInLayout';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { TextLink } from './TextLink';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));

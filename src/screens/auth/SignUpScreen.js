@@ -15,7 +15,7 @@ import {
   useCredentialMessages,
 } from './CredentialFields';
 import { FormIntro } from './FormIntro';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { TextLink } from './TextLink';
 
 /** Asks for an invite code when the route has the parameter `inviteCode`, even an empty one. */

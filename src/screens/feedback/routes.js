@@ -1,1 +1,3 @@
-export const routes = [];
+import { FeedbackScreen } from './FeedbackScreen';
+
+export const routes = [{ name: 'Feedback', component: FeedbackScreen, access: 'user' }];

@@ -18,6 +18,7 @@ import { TabHeader } from '../../navigation/TabHeader';
 import { useMemberNames } from '../../queries/staff';
 import { useLayout } from '../../theme';
 import { MENU_SECTIONS } from './menu';
+import { useTileCounts } from './useTileCounts';
 
 const AccountCard = observer(function AccountCard({ onPress }) {
   const { t } = useTranslation('common');
@@ -43,6 +44,7 @@ export const MoreScreen = observer(function MoreScreen({ navigation }) {
   const { settings } = useStores();
   const { isWide } = useLayout();
   const routeNames = useRouteNames();
+  const tileCounts = useTileCounts();
   const members = useMemberNames({ enabled: routeNames.has('Staff') }).data?.items;
   const languageName = LANGUAGES.find(({ code }) => code === settings.language).name;
 
@@ -76,6 +78,7 @@ export const MoreScreen = observer(function MoreScreen({ navigation }) {
               <MenuTile
                 key={routeName}
                 icon={icon}
+                count={tileCounts[routeName]}
                 label={t(`route.${routeName}`)}
                 onPress={() => navigation.navigate(routeName)}
               />

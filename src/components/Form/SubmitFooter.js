@@ -1,4 +1,5 @@
-import { Banner, Button } from '../../components';
+import { Banner } from '../Banner/Banner';
+import { Button } from '../Button/Button';
 
 /** A form's submit button under the message of a failed `submission` from `useFormSubmit`. */
 export function SubmitFooter({ submission, ...buttonProps }) {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Sheet } from '../../components';
+import { Banner } from '../Banner/Banner';
+import { Button } from '../Button/Button';
+import { Sheet } from '../Modal/Sheet';
 
 /** A sheet around a short form. `submission` is the result of `useFormSubmit`. */
 export function FormSheet({ submission, submitLabel, isDestructive, children, ...sheetProps }) {

@@ -1,0 +1,96 @@
+import { partition } from 'lodash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, CardList, Fab, ListDetail, QueryState, Screen } from '../../components';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useInvites, useStaff } from '../../queries/staff';
+import { useLayout } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
+import { InviteMenu } from './InviteMenu';
+import { StaffMemberDetail } from './StaffMemberScreen';
+import { InviteRow, MemberRow } from './StaffRows';
+
+export function StaffScreen({ navigation }) {
+  const { t } = useTranslation('staff');
+  const { isWide } = useLayout();
+  const staff = useStaff();
+  const invites = useInvites();
+  const { refresh, isRefreshing } = useRefresh(() =>
+    Promise.all([staff.refetch(), invites.refetch()]),
+  );
+  const [selectedMemberId, setSelectedMemberId] = useState(null);
+  const [inviteMenu, setInviteMenu] = useState({ isVisible: false });
+
+  const [activeMembers, inactiveMembers] = partition(staff.items, 'active');
+  const sections = [
+    { key: 'active', title: t('section.active'), data: activeMembers },
+    { key: 'invited', title: t('section.invited'), data: invites.data?.items ?? [] },
+    { key: 'inactive', title: t('section.inactive'), data: inactiveMembers },
+  ];
+
+  const openMember = memberId =>
+    isWide ? setSelectedMemberId(memberId) : navigation.navigate('StaffMember', { memberId });
+
+  const renderItem = ({ item, section }) =>
+    section.key === 'invited' ? (
+      <InviteRow invite={item} onPress={() => setInviteMenu({ isVisible: true, invite: item })} />
+    ) : (
+      <MemberRow
+        member={item}
+        isSelected={isWide && item.id === selectedMemberId}
+        onPress={() => openMember(item.id)}
+      />
+    );
+
+  const renderFooter = () => {
+    if (invites.error && !invites.data) {
+      return (
+        <Banner
+          tone="error"
+          message={getErrorMessage(invites.error)}
+          actionLabel={t('common:retry')}
+          onAction={invites.refetch}
+        />
+      );
+    }
+    const isAlone = staff.items.length === 1 && invites.data?.items.length === 0;
+    return isAlone ? (
+      <Banner icon="account-multiple-plus-outline" message={t('aloneHint')} />
+    ) : null;
+  };
+
+  const list = (
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      fab={<Fab label={t('invite.title')} onPress={() => navigation.navigate('InviteStaff')} />}
+    >
+      <QueryState query={staff}>
+        <CardList
+          hasFab
+          sections={sections}
+          renderItem={renderItem}
+          footer={renderFooter()}
+          onRefresh={refresh}
+          isRefreshing={isRefreshing}
+          onLoadMore={staff.loadMore}
+          isLoadingMore={staff.isLoadingMore}
+        />
+      </QueryState>
+      <InviteMenu
+        {...inviteMenu}
+        onClose={() => setInviteMenu({ ...inviteMenu, isVisible: false })}
+      />
+    </Screen>
+  );
+
+  return (
+    <ListDetail
+      list={list}
+      detail={selectedMemberId && <StaffMemberDetail memberId={selectedMemberId} />}
+      placeholder={t('placeholder')}
+      placeholderIcon="shield-account-outline"
+    />
+  );
+}

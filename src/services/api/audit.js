@@ -1,0 +1,2 @@
+/** @returns {Promise<import('./schema').AuditEntryList>} */
+export const listAuditEntries = (client, params) => client.get('/audit-entries', params);
