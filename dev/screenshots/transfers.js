@@ -23,7 +23,7 @@ stateScene('detail-short', ({ app, demo }) =>
 );
 
 stateScene('form-insufficient-stock', async ({ app, demo, t }) => {
-  const { items } = await demo.api.get('/products', { search: 'HD-204' });
+  const { items } = await demo.api.get('/products', { search: 'HD-204', store: demo.store.id });
   await app.open('TransferForm', { productId: items[0].id });
   await app.getByTestId('cell-Sage M').click();
   await app.getByTestId('grid-quantity').fill('90');

@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button } from '../../components';
 import { MAX_LINE_COUNT } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { ProductPickerSheet, ProductQuantitySheet } from '../picker';
+import { QuickAddSheet } from '../products/QuickAddSheet';
 import { LineList } from './LineList';
 import { groupByProduct, sumByVariant } from './lines';
 import { ProductLines } from './ProductLines';
@@ -25,6 +26,7 @@ export const LineEditor = observer(function LineEditor({
   storeId,
   stockRule,
   initialProductId,
+  canAddProduct,
   error,
   isDisabled,
   getLineProps,
@@ -35,12 +37,24 @@ export const LineEditor = observer(function LineEditor({
   const { catalog } = useStores();
   const [openProduct, setOpenProduct] = useState(catalog.getProduct(initialProductId) ?? null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isAddingProduct, setIsAddingProduct] = useState(false);
+  const isProductRequested = useRef(false);
   const shownLines = selectShownLines(editor.lines);
   const gridProps = {
     storeId,
     stockRule,
     quantities: sumByVariant(editor.lines),
     onChange: editor.changeQuantities,
+  };
+
+  // iOS cannot present a modal while another is closing, so the product sheet waits for the picker.
+  const requestProduct = () => {
+    isProductRequested.current = true;
+    setIsPickerOpen(false);
+  };
+  const finishPicking = () => {
+    setIsAddingProduct(isProductRequested.current);
+    isProductRequested.current = false;
   };
 
   const removeProduct = product => {
@@ -90,6 +104,8 @@ export const LineEditor = observer(function LineEditor({
         {...gridProps}
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
+        onModalHide={finishPicking}
+        onAddProduct={canAddProduct ? requestProduct : undefined}
       />
       <ProductQuantitySheet
         {...gridProps}
@@ -97,6 +113,14 @@ export const LineEditor = observer(function LineEditor({
         onClose={() => setOpenProduct(null)}
         onRemove={removeProduct}
       />
+      {canAddProduct ? (
+        <QuickAddSheet
+          isVisible={isAddingProduct}
+          hasOpeningStock={false}
+          onClose={() => setIsAddingProduct(false)}
+          onCreated={setOpenProduct}
+        />
+      ) : null}
     </>
   );
 });
