@@ -79,3 +79,19 @@ test('turns restock suggestions into a draft order', async ({ app, shop }) => {
     { status: 'draft', qty_ordered: 30 },
   ]);
 });
+
+test('adds a new style from inside the picker', async ({ app, shop }) => {
+  await shop.createProduct();
+  await app.signIn(shop.owner);
+  await app.open('PurchaseForm');
+  await app.getByTestId('add-styles').click();
+
+  await app.getButton('New style').click();
+  await app.getByLabel('Name (optional)').fill('Canvas Tote');
+  await app.getByLabel('Retail').fill('15');
+  await app.getButton('Save style').click();
+  await app.getByTestId('grid-quantity').fill('24');
+  await app.getByTestId('grid-done').click();
+
+  await expect(app.getButton('Canvas Tote TS-2 · 24 pcs')).toBeVisible();
+});

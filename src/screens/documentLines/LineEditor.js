@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '../../components';
+import { Banner, Button, EmptyState } from '../../components';
 import { MAX_LINE_COUNT } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { ProductPickerSheet, ProductQuantitySheet } from '../picker';
@@ -83,6 +83,7 @@ export const LineEditor = observer(function LineEditor({
         hint={t('tapToEdit')}
         renderLines={renderLines}
         header={header}
+        empty={<EmptyState message={t('noLines')} />}
         footer={
           <>
             {editor.isOverLimit ? (

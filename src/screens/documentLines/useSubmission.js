@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 /**
  * `submit(buildRequest)` sends the result of `buildRequest()` through `mutation`, then calls
@@ -7,8 +7,14 @@ import { useState } from 'react';
 export function useSubmission(mutation, onSuccess) {
   const [error, setError] = useState(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  // A second tap can arrive before the button is drawn as loading.
+  const isRunning = useRef(false);
 
   async function submit(buildRequest) {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
     setError(null);
     setIsSubmitting(true);
     try {
@@ -19,6 +25,7 @@ export function useSubmission(mutation, onSuccess) {
     } catch (submitError) {
       setError(submitError);
     } finally {
+      isRunning.current = false;
       setIsSubmitting(false);
     }
   }

@@ -33,9 +33,11 @@ const RestockRow = observer(function RestockRow({ suggestion, isChecked, onToggl
         disabled={suggestedQty === 0}
         leading={<ProductPhoto path={product?.thumbnail_paths[0]} size={44} />}
         title={suggestion.product_name}
-        subtitle={[suggestion.product_code, suggestion.last_supplier_name]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {[suggestion.product_code, suggestion.last_supplier_name].filter(Boolean).join(' · ')}
+          </Text>
+        }
         value={suggestedQty > 0 ? t('common:pieceCount', { count: suggestedQty }) : undefined}
         trailing={
           suggestedQty === 0 && (

@@ -96,7 +96,7 @@ export function RestockTable({ variants }) {
 }
 
 const styles = StyleSheet.create({
-  table: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  table: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   name: { flexShrink: 1 },
   cell: { width: 52 },
 });

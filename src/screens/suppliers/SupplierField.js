@@ -27,6 +27,7 @@ function SupplierSheet({ isVisible, onClose, selectedId, onSelect }) {
   const addAction = name !== '' && !isNameListed && (
     <SubmitActions submission={submission}>
       <Button
+        variant={suppliers.items.length > 0 ? 'tonal' : 'filled'}
         icon="plus"
         label={t('field.addNamed', { name })}
         isLoading={submission.isSubmitting}
