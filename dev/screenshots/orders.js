@@ -31,7 +31,7 @@ scene('list', async ({ app, page }) => {
 scene('detail', async ({ app, demo }) => openOrder(app, await findPartlyPaidOrder(demo)));
 
 scene('new-sale', async ({ app, demo }) => {
-  const order = await findOrder(demo, { status: 'paid' }, ({ customer_id }) => !customer_id);
+  const order = await findOrder(demo, { status: 'paid' }, ({ unit_count }) => unit_count === 1);
   await openOrder(app, order, { isNewSale: true, changeDue: '15.00' });
 });
 

@@ -66,7 +66,7 @@ func recordSale(tx *gorm.DB, actor authz.Actor, newSale sale) (orderDetails, err
 	}
 
 	source := ledger.Source{Type: api.DocumentTypeOrder, ID: order.ID, OccurredAt: order.SoldAt}
-	payments := details.getPayments()
+	payments := lo.Map(details.Payments, func(row orderPaymentRow, _ int) model.Payment { return row.Payment })
 	if order.CustomerID != nil {
 		if err := chargeCustomer(tx, actor, source, order, payments); err != nil {
 			return orderDetails{}, err
@@ -78,7 +78,7 @@ func recordSale(tx *gorm.DB, actor authz.Actor, newSale sale) (orderDetails, err
 	if err != nil {
 		return orderDetails{}, err
 	}
-	if err := insertOrder(tx, newSale.Store, &details); err != nil {
+	if err := insertOrder(tx, newSale.Store, order, details.Lines, payments); err != nil {
 		return orderDetails{}, err
 	}
 	if err := ledger.RecordAuditEntries(tx, actor, buildSaleAuditEntries(actor, newSale.Store, details)...); err != nil {

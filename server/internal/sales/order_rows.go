@@ -17,7 +17,7 @@ import (
 	"sizerun.app/server/internal/text"
 )
 
-// buildOrderDetails builds the rows of a new order, all but its number, names and balances.
+// buildOrderDetails builds the rows of a new order, all but its number, status and customer fields.
 func buildOrderDetails(actor authz.Actor, newSale sale, variants map[uuid.UUID]ledger.PricedVariant) orderDetails {
 	request, totals := newSale.Request, newSale.Totals
 	order := model.SalesOrder{
@@ -28,7 +28,7 @@ func buildOrderDetails(actor authz.Actor, newSale sale, variants map[uuid.UUID]l
 		UnitCount: lo.SumBy(request.Lines, func(line api.OrderLineRequest) int { return line.Qty }),
 		ClerkID:   actor.MemberID, SoldAt: actor.ResolveDeviceTime(request.SoldAt), CreatedAt: actor.RequestTime,
 	}
-	details := orderDetails{Order: orderRow{SalesOrder: order}}
+	details := orderDetails{Order: orderRow{SalesOrder: order, ClerkName: actor.UserName}}
 	for index, line := range request.Lines {
 		variant, discount := variants[line.VariantID], totals.LineDiscounts[index]
 		details.Lines = append(details.Lines, lineRow{
@@ -46,7 +46,7 @@ func buildOrderDetails(actor authz.Actor, newSale sale, variants map[uuid.UUID]l
 		if payment.Amount.IsPositive() {
 			details.Payments = append(details.Payments, orderPaymentRow{
 				Payment:         buildSalePayment(actor, order, payment.Amount, payment.Method, order.SoldAt),
-				AllocatedAmount: payment.Amount,
+				AllocatedAmount: payment.Amount, CreatedByName: actor.UserName,
 			})
 		}
 	}
@@ -66,45 +66,34 @@ func buildSalePayment(
 const insertLinesSQL = `INSERT INTO order_lines SELECT * FROM json_populate_recordset(NULL::order_lines, ?)`
 
 // One statement, because the store's counter stays locked until the commit.
-var insertOrderSQL = `
-	WITH line AS (` + insertLinesSQL + `),
+const insertOrderSQL = `
+	WITH counter AS (` + database.TakeDocumentNumberSQL + `),
+	line AS (` + insertLinesSQL + `),
 	payment AS (INSERT INTO payments SELECT * FROM json_populate_recordset(NULL::payments, ?)),
 	allocation AS (` + insertAllocationsSQL + `)
 	INSERT INTO sales_orders (id, number, business_id, store_id, client_uuid, customer_id, tier, note,
 		subtotal, discount, total, paid, unit_count, previous_balance, new_balance, clerk_id, sold_at, created_at)
-	VALUES ? RETURNING status, ` + selectMemberName("clerk_id", "clerk_name")
+	VALUES ? RETURNING number, status`
 
-// insertOrder numbers the order and stores it with its lines and payments. It completes details
-// with the number, the status and the clerk's name.
-func insertOrder(tx *gorm.DB, store authz.Store, details *orderDetails) error {
-	order, payments := &details.Order, details.getPayments()
+// insertOrder stores the order with its lines and payments, and sets its Number and Status.
+func insertOrder(tx *gorm.DB, store authz.Store, order *orderRow, lines []lineRow, payments []model.Payment) error {
 	allocations := lo.Map(payments, func(payment model.Payment, _ int) model.PaymentAllocation {
 		return newAllocation(payment.ID, &order.ID, payment.Amount)
 	})
-	number, err := database.TakeDocumentNumber(tx, order.BusinessID, store.ID, api.DocumentTypeOrder)
-	if err != nil {
-		return err
-	}
-	order.Number = fmt.Sprintf("%s-%d", store.OrderPrefix, number)
-
-	values := []any{
-		order.ID, order.Number, order.BusinessID, order.StoreID, order.ClientUUID, order.CustomerID, order.Tier, order.Note,
+	number := gorm.Expr("CAST(? AS text) || '-' || (SELECT last_number FROM counter)", store.OrderPrefix)
+	orderValues := []any{
+		order.ID, number, order.BusinessID, order.StoreID, order.ClientUUID, order.CustomerID, order.Tier, order.Note,
 		order.Subtotal, order.Discount, order.Total, order.Paid, order.UnitCount, order.PreviousBalance, order.NewBalance,
 		order.ClerkID, order.SoldAt, order.CreatedAt,
 	}
-	err = tx.Raw(insertOrderSQL, database.JSON(toOrderLines(details.Lines)), database.JSON(payments), database.JSON(allocations), values).
-		Row().Scan(&order.Status, &order.ClerkName)
+	err := tx.Raw(insertOrderSQL,
+		store.ID, api.DocumentTypeOrder, order.BusinessID,
+		database.JSON(toOrderLines(lines)), database.JSON(payments), database.JSON(allocations), orderValues,
+	).Row().Scan(&order.Number, &order.Status)
 	if err != nil {
 		return fmt.Errorf("insert order: %w", err)
 	}
-	for index := range details.Payments {
-		details.Payments[index].CreatedByName = order.ClerkName
-	}
 	return nil
-}
-
-func (d orderDetails) getPayments() []model.Payment {
-	return lo.Map(d.Payments, func(row orderPaymentRow, _ int) model.Payment { return row.Payment })
 }
 
 func toOrderLines(lines []lineRow) []model.OrderLine {

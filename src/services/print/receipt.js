@@ -21,6 +21,7 @@ import {
 
 const ROLL_STYLES = `
   .details .number { white-space: normal; }
+  .size-table { width: calc(100% - 1px); }
   .heading-row { font-size: 1.15em; }
 `;
 
@@ -31,8 +32,9 @@ const SHEET_STYLES = `
   .details .number { font-weight: 600; text-align: left; white-space: normal; }
   .size-table { table-layout: fixed; }
   .size-table th, .size-table td { padding: 0.35em 0.5em; border-color: #999; }
-  .summary { width: 55%; margin-left: auto; line-height: 1.7; }
-  .signature { width: 45%; }
+  .closing { display: flex; flex-direction: row-reverse; gap: 2.5em; break-inside: avoid; }
+  .summary { flex: 0 0 55%; line-height: 1.7; }
+  .remarks { flex: 1; min-width: 0; align-self: flex-end; }
 `;
 
 const t = (key, options) => i18n.t(key, { ns: 'orders', ...options });
@@ -129,6 +131,13 @@ function renderSummary(order, options) {
   </section>`;
 }
 
+function renderRemarks({ note, amount_owed: amountOwed }) {
+  return html`<div class="remarks">
+    ${note && html`<p class="section multiline">${t('receipt.note', { note })}</p>`}
+    ${isPositiveAmount(amountOwed) && renderSignatureLine(t('receipt.receivedBy'))}
+  </div>`;
+}
+
 function renderHeading(order, title, { business, store, paperSize }) {
   const tier = t(`common:tier.${order.tier}`);
   if (!isRollPaper(paperSize)) {
@@ -160,10 +169,7 @@ export function buildReceipt(order, options) {
     <hr class="rule" />
     ${groupOrderLines(order.lines, getProduct).map(group => renderProduct(group, options))}
     <hr class="rule" />
-    ${renderSummary(order, options)}
-    ${order.note &&
-    html`<p class="section multiline">${t('receipt.note', { note: order.note })}</p>`}
-    ${isPositiveAmount(order.amount_owed) && renderSignatureLine(t('receipt.receivedBy'))}
+    <div class="closing">${renderSummary(order, options)} ${renderRemarks(order)}</div>
     ${renderStoreFooter({ receipt_footer: store.receipt_footer || t('receipt.thanks') })}
   `;
   return { title, body, paperSize, styles: isRollPaper(paperSize) ? ROLL_STYLES : SHEET_STYLES };
