@@ -118,3 +118,37 @@ test('a customer added offline is sold to on account', async ({ app, shop }) => 
     amount_owed: '50.00',
   });
 });
+
+test('a style added from the Sell tab is sold at once', async ({ app, shop, photo }) => {
+  await shop.createProduct();
+  await app.signIn(shop.owner);
+  await app.getByTestId('tile-TS-1').waitFor();
+
+  await app.getButton('Add style').click();
+  await app.chooseFile(app.getButton('Add photo'), photo);
+  await app.getByLabel('Retail').fill('49');
+  await app.getButton('Black').click();
+  await app.getByTestId('grid-quantity').fill('6');
+  await app.getButton('Save style').click();
+  await app.getButton('Black, 6 left').click();
+  await app.getByTestId('grid-done').click();
+  await openCheckout(app);
+  await saveOrder(app);
+
+  expect(await getLatestOrder(shop)).toMatchObject({ total: '49.00' });
+});
+
+test('a failing line is fixed by correcting the stock', async ({ app, shop }) => {
+  await shop.createProduct({ qty: 1 });
+  await app.signIn(shop.owner);
+  await addUnits(app, { qty: 2 });
+  await openCheckout(app);
+  await expect(app.getByText('Only 1 left in Red M')).toBeVisible();
+
+  await app.getButton('Stock is wrong?').click();
+  await app.getByTestId('cell-Red M').click();
+  await app.getButton('Update stock').click();
+  await saveOrder(app);
+
+  expect(await getLatestOrder(shop)).toMatchObject({ unit_count: 2 });
+});
