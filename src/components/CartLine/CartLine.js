@@ -8,6 +8,9 @@ import { ProductPhoto } from '../ProductPhoto/ProductPhoto';
 import { Text } from '../Text/Text';
 import { SizeTable } from './SizeTable';
 
+// A longer amount moves under the caption, so that it does not squeeze the name.
+const MAX_INLINE_AMOUNT_LENGTH = 12;
+
 /** One product of a document with its size table. `failingVariantIds` highlights the line. */
 export function CartLine({
   product,
@@ -22,6 +25,13 @@ export function CartLine({
 }) {
   const styles = useStyles();
 
+  const isAmountLong = amount?.length > MAX_INLINE_AMOUNT_LENGTH;
+  const amountText = amount ? (
+    <Text weight="semibold" isNumeric>
+      {amount}
+    </Text>
+  ) : null;
+
   const content = (
     <>
       <Row gap={spacing.md}>
@@ -33,12 +43,9 @@ export function CartLine({
           <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {caption ?? product.code}
           </Text>
+          {isAmountLong ? amountText : null}
         </Column>
-        {amount ? (
-          <Text weight="semibold" isNumeric>
-            {amount}
-          </Text>
-        ) : null}
+        {isAmountLong ? null : amountText}
       </Row>
       <SizeTable product={product} quantities={quantities} failingVariantIds={failingVariantIds} />
     </>

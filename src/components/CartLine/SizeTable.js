@@ -11,8 +11,9 @@ import { Text } from '../Text/Text';
 
 const CELL_WIDTH = 40;
 const MIN_CELL_WIDTH = 32;
-const COLOR_WIDTH = 76;
-const TOTAL_WIDTH = 28;
+const COLOR_WIDTH = 80;
+const MIN_TOTAL_WIDTH = 28;
+const DIGIT_WIDTH = 10;
 const DEFAULT_TABLE_WIDTH = 324;
 
 function buildTable(product, quantities) {
@@ -62,7 +63,9 @@ export function SizeTable({ product, quantities, failingVariantIds = [] }) {
     return null;
   }
 
-  const cellsWidth = width - TOTAL_WIDTH - (hasColors ? COLOR_WIDTH : 0);
+  const totalWidth = Math.max(MIN_TOTAL_WIDTH, String(table.qty).length * DIGIT_WIDTH);
+  const totalStyle = [styles.total, { minWidth: totalWidth }];
+  const cellsWidth = width - totalWidth - (hasColors ? COLOR_WIDTH : 0);
   const maxColumnCount = Math.max(Math.floor(cellsWidth / (MIN_CELL_WIDTH + spacing.xs)), 1);
   const columnCount = Math.ceil(
     table.sizes.length / Math.ceil(table.sizes.length / maxColumnCount),
@@ -92,16 +95,16 @@ export function SizeTable({ product, quantities, failingVariantIds = [] }) {
                     {size}
                   </Text>
                 ))}
-                <Text variant="caption" weight="medium" color="textSecondary" style={styles.total}>
+                <Text variant="caption" weight="medium" color="textSecondary" style={totalStyle}>
                   {hasTotals ? t('pieces') : ''}
                 </Text>
               </Row>
             ) : null}
             {table.rows.map(row => (
               <Row key={row.color} gap={spacing.xs}>
-                <Row style={colorStyle}>
+                <Row gap={6} style={colorStyle}>
                   <ColorSwatch name={row.color} size={12} />
-                  <Text variant="bodySmall" numberOfLines={1} style={styles.colorName}>
+                  <Text variant="bodySmall" numberOfLines={2} style={styles.colorName}>
                     {row.color}
                   </Text>
                 </Row>
@@ -110,7 +113,7 @@ export function SizeTable({ product, quantities, failingVariantIds = [] }) {
                   .map(cell => (
                     <SizeCell key={cell.size} cell={cell} failingVariantIds={failingVariantIds} />
                   ))}
-                <Text variant="bodySmall" weight="semibold" isNumeric style={styles.total}>
+                <Text variant="bodySmall" weight="semibold" isNumeric style={totalStyle}>
                   {hasTotals ? row.qty : ''}
                 </Text>
               </Row>
@@ -136,5 +139,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   cellOnError: { backgroundColor: colors.surface },
   failingCell: { backgroundColor: colors.error },
-  total: { minWidth: TOTAL_WIDTH, flexGrow: 1, flexShrink: 0, textAlign: 'right' },
+  total: { flexGrow: 1, flexShrink: 0, textAlign: 'right' },
 }));

@@ -15,8 +15,8 @@ function ItemIcon({ icon, tone, isPlain, isDestructive }) {
 }
 
 function SecondaryText({ children, ...textProps }) {
-  if (typeof children !== 'string') {
-    return children ?? null;
+  if (typeof children === 'object') {
+    return children;
   }
   return children ? (
     <Text variant="bodySmall" color="textSecondary" {...textProps}>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Banner } from '../Banner/Banner';
 import { Button } from '../Button/Button';
+import { FormScrollView } from '../FormScrollView/FormScrollView';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { Modal } from './Modal';
@@ -35,14 +36,14 @@ export function ConfirmDialog({
       onModalHide={onModalHide}
       testID={testID}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={styles.content}>
         <Text role="heading" variant="titleLarge">
           {title}
         </Text>
         {message ? <Text color="textSecondary">{message}</Text> : null}
         {children}
         {error ? <Banner tone="error" message={error} /> : null}
-      </ScrollView>
+      </FormScrollView>
       <Row isWrapping style={styles.actions}>
         <Button
           variant="outlined"

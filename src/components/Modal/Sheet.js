@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PanResponder, ScrollView, View } from 'react-native';
+import { PanResponder, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, radii, spacing, useLayout } from '../../theme';
 import { IconButton } from '../Button/IconButton';
+import { FormScrollView } from '../FormScrollView/FormScrollView';
 import { Column, Row } from '../Layout/Layout';
 import { HasFooterContext } from '../Screen/useScreenInsets';
 import { Text } from '../Text/Text';
@@ -82,9 +83,7 @@ export function Sheet({
       />
       <HasFooterContext.Provider value={true}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           <View style={modalProps.isTall ? styles.fill : styles.shrinkable}>{children}</View>
         )}

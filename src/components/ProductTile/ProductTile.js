@@ -59,7 +59,7 @@ export const ProductTile = memo(function ProductTile({
         <Text variant="micro" weight="regular" color="textSecondary" numberOfLines={1}>
           {product.code}
         </Text>
-        <Row justify="space-between" align="baseline" isWrapping style={styles.figures}>
+        <Row justify="space-between" align="baseline" isWrapping gap={0} style={styles.figures}>
           {price ? (
             <Text variant="bodySmall" weight="medium" isNumeric>
               {price}
@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors }) => ({
   photoFrame: { borderRadius: radii.control },
   pickedFrame: { padding: 2, borderWidth: 2, borderColor: colors.accent },
   texts: { paddingTop: 5, paddingHorizontal: 2 },
-  figures: { columnGap: spacing.xs, rowGap: 0, marginTop: 1 },
+  figures: { columnGap: spacing.xs, marginTop: 1 },
   newLabel: {
     position: 'absolute',
     top: spacing.sm,

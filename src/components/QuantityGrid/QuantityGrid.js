@@ -1,13 +1,14 @@
 import { clamp, mapValues } from 'lodash';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_LINE_QTY } from '../../constants/limits';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { sizes, spacing, useLayout } from '../../theme';
 import { formatVariantName } from '../../utils/text';
-import { Column, Row } from '../Layout/Layout';
+import { FormScrollView } from '../FormScrollView/FormScrollView';
+import { Column, Divider, Row } from '../Layout/Layout';
 import { Stepper } from '../Stepper/Stepper';
 import { Text } from '../Text/Text';
 import { CELL_GAP, ColorSection } from './ColorSection';
@@ -42,6 +43,8 @@ export function QuantityGrid({
   const [focusedId, setFocusedId] = useState(null);
   const [expandedColor, setExpandedColor] = useState(sections[0].color);
   const [width, setWidth] = useState(Math.min(windowWidth, sizes.dialogWidth) - 2 * spacing.lg);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const findVariant = id => variants.find(variant => variant.id === id);
   const getName = variant => formatVariantName(variant) || product.name || t('grid.quantity');
@@ -95,15 +98,17 @@ export function QuantityGrid({
   return (
     <View style={styles.grid}>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={styles.scrollContent}
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
         >
           {grid}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         grid
       )}
+      {contentHeight > viewportHeight + spacing.xs ? <Divider style={styles.scrollEdge} /> : null}
       {steppedVariant ? (
         <Row style={[styles.stepperRow, isScrollable && styles.pinnedStepperRow]}>
           <Column flex>
@@ -135,6 +140,7 @@ export function QuantityGrid({
 const styles = StyleSheet.create({
   grid: { flexShrink: 1 },
   scrollContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  scrollEdge: { marginBottom: -1 },
   stepperRow: { paddingTop: spacing.md },
   pinnedStepperRow: { padding: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 
 import { makeStyles, sizes, spacing, useLayout, useTheme } from '../../theme';
 import { ActionBar } from '../ActionBar/ActionBar';
 import { AppBar } from '../AppBar/AppBar';
+import { FormScrollView } from '../FormScrollView/FormScrollView';
 import { Divider } from '../Layout/Layout';
 import { HasFooterContext, InsideScreenContext, useScreenInsets } from './useScreenInsets';
 
@@ -38,11 +39,9 @@ export function Screen({
   const bottomPadding = (fab ? sizes.floatingClearance : spacing.lg) + (footer ? 0 : insets.bottom);
 
   const content = isScrollable ? (
-    <ScrollView
+    <FormScrollView
       ref={scrollRef}
       onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
-      scrollEventThrottle={100}
-      keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (
           <RefreshControl
@@ -60,7 +59,7 @@ export function Screen({
       ]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   ) : (
     <View style={[styles.fill, widthStyle]}>{children}</View>
   );

@@ -74,7 +74,5 @@ const useStyles = makeStyles(({ colors }) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

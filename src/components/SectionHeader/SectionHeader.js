@@ -17,7 +17,7 @@ export function SectionHeader({ title, trailing, style }) {
       >
         {title}
       </Text>
-      {typeof trailing === 'string' ? (
+      {['string', 'number'].includes(typeof trailing) ? (
         <Text variant="bodySmall" weight="medium" color="textSecondary" isNumeric>
           {trailing}
         </Text>

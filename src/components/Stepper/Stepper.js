@@ -98,8 +98,6 @@ const useStyles = makeStyles(({ colors }) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   tonalInput: { color: colors.primaryText },
 }));

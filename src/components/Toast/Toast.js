@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -41,13 +41,24 @@ const toastConfig = {
 
 /** Draws the messages of `showToast`. Render it once, above the navigator. */
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <View style={styles.host}>
+      <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // A hidden toast waits below the window's edge.
+  host: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     pointerEvents: 'none',
     maxWidth: sizes.dialogWidth,

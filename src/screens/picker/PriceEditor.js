@@ -24,7 +24,7 @@ export function PriceEditor({ label, caption, price, onChange, children }) {
     <Column gap={spacing.md}>
       <Row>
         <Column flex>
-          <Row align="baseline" isWrapping style={styles.labels}>
+          <Row align="baseline" isWrapping gap={0} style={styles.labels}>
             <Text weight="semibold">{label}</Text>
             {caption ? (
               <Text variant="bodySmall" color="textSecondary">
@@ -55,4 +55,4 @@ export function PriceEditor({ label, caption, price, onChange, children }) {
   );
 }
 
-const styles = StyleSheet.create({ labels: { columnGap: 6, rowGap: 0 } });
+const styles = StyleSheet.create({ labels: { columnGap: 6 } });

@@ -29,7 +29,7 @@ function describeShortages(shortages, product, t) {
 export const CartItemLine = observer(function CartItemLine({ item, onPress, onFailingLayout }) {
   const { t } = useTranslation('sell');
   const navigation = useNavigation();
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatNumber } = useFormat();
   const { cart } = useStores();
   const canAdjustStock = useHasRoute('StockAdjustment');
   const { product, quantities, unitCount } = item;
@@ -52,7 +52,9 @@ export const CartItemLine = observer(function CartItemLine({ item, onPress, onFa
     <CartLine
       product={product}
       quantities={quantities}
-      caption={`${product.code} · ${unitCount} × ${formatMoney(cart.current.getPrice(product))}`}
+      caption={`${product.code} · ${formatNumber(unitCount)} × ${formatMoney(
+        cart.current.getPrice(product),
+      )}`}
       amount={formatMoney(cart.current.getItemAmount(item))}
       failingVariantIds={shortages.map(({ variant }) => variant.id)}
       onPress={() => onPress(product)}
@@ -65,7 +67,7 @@ export const CartItemLine = observer(function CartItemLine({ item, onPress, onFa
       {isFailing && canAdjustStock ? (
         <Button
           isCompact
-          variant="outlined"
+          variant="text"
           icon="playlist-edit"
           label={t('shortage.adjust')}
           onPress={adjustStock}

@@ -2,9 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Column, Divider, EmptyState, Row, Text, useScreenInsets } from '../../components';
+import {
+  Column,
+  Divider,
+  EmptyState,
+  FormScrollView,
+  Row,
+  Text,
+  useScreenInsets,
+} from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { makeStyles, sizes, spacing } from '../../theme';
@@ -80,7 +88,7 @@ export const CartPane = observer(function CartPane() {
         <EmptyState icon="shopping-outline" title={t('empty.title')} message={t('empty.message')} />
       ) : (
         <>
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.lines}>
+          <FormScrollView ref={scrollRef} style={styles.lines}>
             <CartLines scrollRef={scrollRef} onEdit={editProduct} />
             <Row style={styles.extras}>
               <Column flex>
@@ -88,13 +96,13 @@ export const CartPane = observer(function CartPane() {
               </Column>
               <SplitPaymentButton />
             </Row>
-          </ScrollView>
+          </FormScrollView>
           <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.payment}>
+            <FormScrollView contentContainerStyle={styles.payment}>
               <TotalsRow />
               <PaymentFields isCompact />
               <PaymentSummary isCompact />
-            </ScrollView>
+            </FormScrollView>
             <SaveOrderButton onSaved={params => navigation.navigate('OrderDetail', params)} />
           </View>
         </>
