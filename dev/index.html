@@ -31,7 +31,7 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
       }
       #root {
         display: flex;

@@ -39,7 +39,7 @@ test('a clerk has no route that needs a permission', async () => {
 
 test("signing out closes a member's open screens", async () => {
   const { stores, navigation } = await renderApp();
-  await act(async () => navigation.navigate('Account'));
+  await act(async () => navigation.navigate('Settings'));
 
   await act(async () => stores.session.signOut());
 
