@@ -4,6 +4,7 @@ import { getEnv, types } from 'mobx-state-tree';
 import { CART_VERSION, CartStore } from './CartStore';
 import { CatalogStore } from './CatalogStore';
 import { ConnectionStore } from './ConnectionStore';
+import { COUNTS_VERSION, CountStore } from './CountStore';
 import { CustomerStore } from './CustomerStore';
 import { LastPriceStore } from './LastPriceStore';
 import { QueueStore } from './QueueStore';
@@ -13,7 +14,7 @@ import { StockStore } from './StockStore';
 import { TodayOrderStore } from './TodayOrderStore';
 
 /** The stores that hold a member's unfinished work, with the version of their stored snapshot. */
-export const MEMBER_STORE_VERSIONS = { cart: CART_VERSION };
+export const MEMBER_STORE_VERSIONS = { cart: CART_VERSION, counts: COUNTS_VERSION };
 
 export const RootStore = types
   .model('RootStore', {
@@ -27,6 +28,7 @@ export const RootStore = types
     todayOrders: types.optional(TodayOrderStore, {}),
     queue: types.optional(QueueStore, {}),
     cart: types.optional(CartStore, {}),
+    counts: types.optional(CountStore, {}),
   })
   .volatile(() => ({
     /** True once the stored state has been read. */
@@ -68,7 +70,12 @@ export const RootStore = types
       self.invalidateQueries();
       const refreshProfile = self.session.refresh().catch(noop);
       await self.queue.send();
-      await Promise.all([refreshProfile, self.refreshCaches(), self.todayOrders.refresh()]);
+      await Promise.all([
+        refreshProfile,
+        self.refreshCaches(),
+        self.todayOrders.refresh(),
+        self.counts.synchronize(),
+      ]);
       await self.session.renewOldToken().catch(noop);
       self.lastPrices.prefetch();
     },
