@@ -33,6 +33,7 @@ CREATE TABLE sales_orders (
   UNIQUE (business_id, client_uuid)
 );
 CREATE INDEX ON sales_orders (store_id, sold_at, id);
+CREATE INDEX ON sales_orders (business_id, sold_at, id);
 CREATE INDEX ON sales_orders (store_id, status, sold_at, id) WHERE status <> 'paid';
 CREATE INDEX ON sales_orders (clerk_id, sold_at, id);
 CREATE INDEX ON sales_orders (customer_id, sold_at, id) WHERE customer_id IS NOT NULL;

@@ -98,3 +98,15 @@ func TestDayTotalsNeedViewReports(t *testing.T) {
 
 	assert.Nil(t, apitest.Decode[api.OrderPage](addClerk(shop).Get("/orders")).DayTotals)
 }
+
+func TestSearchForAProductWithManyLinesStaysWithinTheStore(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	variantID, otherStore := createStockedProduct(shop, 2500, apitest.JSON{"name": "Wrap Dress"}).Variants[0].ID, createStore(shop, "Stall B")
+	adjustStock(shop, otherStore.ID, variantID, 1)
+	createOrder(shop, lo.Times(2500, func(int) api.OrderLineRequest { return buildOrderLine(variantID, 1, "50") }))
+	sellVariant(shop, createStockedVariant(shop, 1), 1, "50")
+	sellVariant(shop, variantID, 1, "50", apitest.JSON{"store_id": otherStore.ID})
+
+	assert.Equal(t, []string{"A-1"}, listOrderNumbers(shop.Client, "search=wrap&store="+shop.Store.ID.String()))
+}

@@ -129,3 +129,17 @@ func TestVoidWithoutRestockStillRestoresUncountedVariants(t *testing.T) {
 
 	assert.Equal(t, 10, getStockQty(shop, shop.Store.ID, variantID))
 }
+
+func TestVoidWithoutRestockAgreesWithACountThatIsPostedLater(t *testing.T) {
+	t.Parallel()
+	shop, stocktake, variantID := startStockedStocktake(t)
+	order := sellVariant(shop, variantID, 2, "50")
+	countVariant(shop, stocktake, variantID, 10)
+
+	preview := apitest.Decode[api.VoidPreview](shop.Get("/orders/%s/void-preview", order.ID))
+	voidOrder(shop, order, apitest.JSON{"restock": false})
+	postStocktake(shop, stocktake)
+
+	assert.True(t, preview.IsCountedSinceSale)
+	assert.Equal(t, 10, getStockQty(shop, shop.Store.ID, variantID))
+}

@@ -57,6 +57,10 @@ func filterOrders(db *gorm.DB, actor authz.Actor, stores []authz.Store, params a
 		return nil, err
 	}
 	query := db.Table("sales_orders").Where(matchStoresAndDates(db, stores, params.StartDate, params.EndDate))
+	if len(stores) > 1 {
+		// Only the business's index has the orders of several stores in time order.
+		query = query.Where("business_id = ?", actor.BusinessID)
+	}
 	if params.Customer != nil {
 		query = query.Where("customer_id = ?", params.Customer)
 	}
@@ -67,11 +71,11 @@ func filterOrders(db *gorm.DB, actor authz.Actor, stores []authz.Store, params a
 		query = query.Where("status = ?", params.Status)
 	}
 	if search := text.Normalize(lo.FromPtr(params.Search)); search != "" {
-		orderIDs, err := selectSearchedOrderIDs(db, actor, stores, search)
+		condition, err := matchSearch(db, actor, stores, search)
 		if err != nil {
 			return nil, err
 		}
-		query = query.Where("id IN (?)", orderIDs)
+		query = query.Where(condition)
 	}
 	return query.Session(&gorm.Session{}), nil
 }

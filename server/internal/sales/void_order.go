@@ -2,7 +2,6 @@ package sales
 
 import (
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -12,7 +11,6 @@ import (
 	"sizerun.app/server/internal/authz"
 	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/ledger"
-	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/text"
 )
 
@@ -22,8 +20,6 @@ type voidPlan struct {
 	Reversal reversal
 	// Lines puts back the units that have not been returned.
 	Lines []ledger.StockLine
-	// CountedVariantIDs are the variants of Lines that were counted since the sale.
-	CountedVariantIDs []uuid.UUID
 }
 
 // PreviewOrderVoid calculates a void as VoidOrder would now.
@@ -79,7 +75,8 @@ func planVoid(tx *gorm.DB, actor authz.Actor, store authz.Store, order orderRow)
 		return voidPlan{}, err
 	}
 	plan := voidPlan{Lines: getUnreturnedStockLines(lines)}
-	if plan.CountedVariantIDs, err = findCountedVariantIDs(tx, order, plan.Lines); err != nil {
+	laterCounts, err := findLaterCounts(tx, order, plan.Lines)
+	if err != nil {
 		return voidPlan{}, err
 	}
 
@@ -93,29 +90,9 @@ func planVoid(tx *gorm.DB, actor authz.Actor, store authz.Store, order orderRow)
 	}
 	plan.VoidPreview = api.VoidPreview{
 		UnitCount: order.UnitCount, OwedReduction: order.GetAmountOwed(), OtherDebtReduction: sumCredits(moved),
-		Refunds: refunds, IsCountedSinceSale: len(plan.CountedVariantIDs) > 0,
+		Refunds: refunds, IsCountedSinceSale: len(laterCounts) > 0,
 	}
 	return plan, nil
-}
-
-func getUnreturnedStockLines(lines []lineRow) []ledger.StockLine {
-	returnedByLineID := sumReturns(lines)
-	return lo.FilterMap(getSoldLines(lines), func(line lineRow, _ int) (ledger.StockLine, bool) {
-		qty := line.Qty - returnedByLineID[line.ID].Qty
-		return ledger.StockLine{LineID: line.ID, ProductID: line.ProductID, VariantID: line.VariantID, Delta: qty}, qty > 0
-	})
-}
-
-func findCountedVariantIDs(tx *gorm.DB, order orderRow, lines []ledger.StockLine) ([]uuid.UUID, error) {
-	variantIDs := lo.Map(lines, func(line ledger.StockLine, _ int) uuid.UUID { return line.VariantID })
-	var countedVariantIDs []uuid.UUID
-	err := tx.Model(&model.StockLevel{}).
-		Where("variant_id = ANY(?) AND store_id = ? AND counted_at > ?", database.UUIDArray(variantIDs), order.StoreID, order.SoldAt).
-		Pluck("variant_id", &countedVariantIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find counted variants: %w", err)
-	}
-	return countedVariantIDs, nil
 }
 
 // sumByMethod returns one refund for each method, in the order of first use.
@@ -136,11 +113,12 @@ func recordVoid(tx *gorm.DB, actor authz.Actor, store authz.Store, order orderRo
 		return fmt.Errorf("void order: %w", err)
 	}
 
-	// Units that never left the store were on the shelf for the count, which has already added them.
-	isComingBack := lo.FromPtrOr(request.Restock, true)
-	lines := lo.Filter(plan.Lines, func(line ledger.StockLine, _ int) bool {
-		return isComingBack || !slices.Contains(plan.CountedVariantIDs, line.VariantID)
-	})
+	lines := plan.Lines
+	if !lo.FromPtrOr(request.Restock, true) {
+		if lines, err = keepStockAsCounted(tx, order, lines); err != nil {
+			return err
+		}
+	}
 	err = ledger.RecordStockMoves(tx, actor, ledger.StockChange{
 		Store: store, Source: newOrderSource(actor, order.ID), Reason: api.StockMoveReasonVoid, Lines: lines,
 	})
