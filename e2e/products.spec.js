@@ -35,7 +35,7 @@ test('adds a style with its stock from the Sell tab in one sheet', async ({ app,
   await app.chooseFile(app.getButton('Add photo'), photo);
   await app.page.getByRole('textbox', { name: 'Retail' }).fill('15');
   await app.getButton('Black').click();
-  await app.getButton('S–XL').click();
+  await app.getByLabel('S–XL').click();
   await app.getButton('size run').click();
   await app.getButton('Save style').click();
 

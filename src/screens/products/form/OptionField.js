@@ -14,8 +14,9 @@ import {
   IconButton,
 } from '../../../components';
 import { radii, spacing } from '../../../theme';
-import { OptionRenameRow } from './OptionRenameRow';
+import { OptionEditRow } from './OptionEditRow';
 import { addOptions, areNamesValid, hasOption, MAX_OPTION_NAME_LENGTH } from './options';
+import { SizeTile } from './SizeTile';
 
 const renderSwatch = colorName => <ColorSwatch name={colorName} size={16} />;
 
@@ -55,34 +56,43 @@ export function OptionField({ editor, name, suggestions, validate }) {
   const addButtonProps = { icon: 'plus', label: t(`options.${name}.add`) };
   const isInputShown = isAdding || options.length === 0;
 
+  const renderOption = option => {
+    const optionProps = {
+      label: option.name,
+      isSelected: option.id === selectedId,
+      onPress: () => selectOption(option),
+    };
+    return isColors ? (
+      <Chip
+        key={option.id}
+        {...optionProps}
+        leading={renderSwatch(option.name)}
+        onRemove={() => onChange(without(options, option))}
+      />
+    ) : (
+      <SizeTile key={option.id} {...optionProps} />
+    );
+  };
+
   return (
     <FieldFrame label={t(`options.${name}.label`)} error={fieldState.error?.message}>
       <Column gap={spacing.sm}>
         {options.length > 0 ? (
           <ChipRow isWrapping>
-            {options.map(option => (
-              <Chip
-                key={option.id}
-                label={option.name}
-                leading={isColors && renderSwatch(option.name)}
-                isSelected={option.id === selectedId}
-                onPress={() => selectOption(option)}
-                onRemove={() => onChange(without(options, option))}
-              />
-            ))}
+            {options.map(renderOption)}
             {isInputShown ? null : (
               <IconButton
                 {...addButtonProps}
                 variant="tonal"
                 iconSize={20}
                 onPress={startAdding}
-                style={styles.addButton}
+                style={isColors && styles.roundButton}
               />
             )}
           </ChipRow>
         ) : null}
         {selectedIndex >= 0 ? (
-          <OptionRenameRow
+          <OptionEditRow
             options={options}
             index={selectedIndex}
             onChange={onChange}
@@ -130,7 +140,7 @@ export function OptionField({ editor, name, suggestions, validate }) {
 }
 
 const styles = StyleSheet.create({
-  addButton: { borderRadius: radii.full },
+  roundButton: { borderRadius: radii.full },
   // The suggestions scroll to the edges of the card or sheet.
   suggestions: { marginHorizontal: -spacing.lg },
 });

@@ -68,6 +68,11 @@ export const VariantFields = observer(function VariantFields({ editor }) {
           </Text>
         </Text>
       </Row>
+      {factors.length > 0 ? (
+        <Text variant="caption" color="textSecondary">
+          {t('options.editHint')}
+        </Text>
+      ) : null}
     </>
   );
 });

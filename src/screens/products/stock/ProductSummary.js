@@ -1,9 +1,9 @@
 import { sumBy } from 'lodash';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row, StatusBadge, Text } from '../../../components';
+import { StatusBadge, Text } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { useProduct } from '../../../queries/products';
@@ -31,7 +31,7 @@ export const ProductSummary = observer(function ProductSummary({ product, stores
       photoSize={80}
       subtitle={subtitle.filter(Boolean).join(' · ')}
     >
-      <Row isWrapping gap={2} style={styles.prices}>
+      <View style={styles.prices}>
         {prices.map(({ label, amount }) => (
           <Text key={label} variant="bodySmall" color="textSecondary">
             {label}{' '}
@@ -40,12 +40,18 @@ export const ProductSummary = observer(function ProductSummary({ product, stores
             </Text>
           </Text>
         ))}
-      </Row>
+      </View>
       {product.archived ? <StatusBadge label={t('archived')} icon="archive-outline" /> : null}
     </ProductHeading>
   );
 });
 
 const styles = StyleSheet.create({
-  prices: { alignSelf: 'stretch', columnGap: spacing.sm },
+  prices: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
 });

@@ -1,6 +1,6 @@
-import { groupBy, sumBy, uniq } from 'lodash';
+import { groupBy, max, sumBy, uniq } from 'lodash';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ColorSwatch, Column, Row, Text } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
@@ -9,6 +9,14 @@ import { formatVariantName } from '../../../utils/text';
 
 const TEXT_COLORS = { normal: 'text', low: 'warning', soldOut: 'error' };
 const CELL_HIT_SLOP = 2;
+const DIGIT_WIDTH = 9;
+const MIN_DIGIT_COUNT = 3;
+
+/** Rows are laid out apart, so a column's width has to be set from its longest text. */
+function getColumnWidth(texts, fontScale) {
+  const digitCount = max([MIN_DIGIT_COUNT, ...texts.map(text => text.length)]);
+  return (digitCount + 1) * DIGIT_WIDTH * fontScale;
+}
 
 function getStockStatus(variant, qty) {
   if (qty <= 0) {
@@ -17,7 +25,7 @@ function getStockStatus(variant, qty) {
   return qty <= variant.reorder_point ? 'low' : 'normal';
 }
 
-function StockCell({ variant, qty, isSelected, onPress }) {
+function StockCell({ variant, qty, isSelected, onPress, style }) {
   const { t } = useTranslation('products');
   const { formatNumber } = useFormat();
   const styles = useStyles();
@@ -31,19 +39,13 @@ function StockCell({ variant, qty, isSelected, onPress }) {
       hitSlop={CELL_HIT_SLOP}
       onPress={() => onPress(variant.id)}
       style={({ pressed }) => [
-        styles.column,
+        style,
         styles.cell,
         styles[status],
         (isSelected || pressed) && styles.selected,
       ]}
     >
-      <Text
-        weight="semibold"
-        color={TEXT_COLORS[status]}
-        isNumeric
-        adjustsFontSizeToFit
-        numberOfLines={1}
-      >
+      <Text weight="semibold" color={TEXT_COLORS[status]} isNumeric numberOfLines={1}>
         {formatNumber(qty)}
       </Text>
     </Pressable>
@@ -93,6 +95,13 @@ export function StockMatrix({ product, getQty, selectedVariantId, onVariantPress
   const hasColors = colors.some(Boolean);
   const hasRowTotals = sizes.length > 1;
   const formatTotal = group => formatNumber(sumBy(group, variant => getQty(variant.id)));
+  const { fontScale } = useWindowDimensions();
+  const columnTexts = [
+    ...variants.map(variant => formatNumber(getQty(variant.id))),
+    ...sizes.map(size => formatTotal(variantsBySize[size])),
+  ];
+  const columnStyle = [styles.column, { width: getColumnWidth(columnTexts, fontScale) }];
+  const totalStyle = [styles.total, { width: getColumnWidth([formatTotal(variants)], fontScale) }];
 
   const renderCell = (color, size) => {
     const variant = variantsByColor[color]?.find(candidate => candidate.size === size);
@@ -103,9 +112,10 @@ export function StockMatrix({ product, getQty, selectedVariantId, onVariantPress
         qty={getQty(variant.id)}
         isSelected={variant.id === selectedVariantId}
         onPress={onVariantPress}
+        style={columnStyle}
       />
     ) : (
-      <View key={size} style={styles.column} />
+      <View key={size} style={columnStyle} />
     );
   };
 
@@ -116,11 +126,11 @@ export function StockMatrix({ product, getQty, selectedVariantId, onVariantPress
           <View style={styles.row}>
             {hasColors ? <View style={styles.label} /> : null}
             {sizes.map(size => (
-              <Caption key={size} numberOfLines={2} style={styles.column}>
+              <Caption key={size} numberOfLines={2} style={columnStyle}>
                 {size || t('common:pieces')}
               </Caption>
             ))}
-            {hasRowTotals ? <Caption style={styles.total}>{t('common:all')}</Caption> : null}
+            {hasRowTotals ? <Caption style={totalStyle}>{t('common:all')}</Caption> : null}
           </View>
           {colors.map(color => (
             <View key={color} style={styles.row}>
@@ -134,7 +144,7 @@ export function StockMatrix({ product, getQty, selectedVariantId, onVariantPress
               ) : null}
               {sizes.map(size => renderCell(color, size))}
               {hasRowTotals ? (
-                <Text weight="semibold" isNumeric style={styles.total}>
+                <Text weight="semibold" isNumeric style={totalStyle}>
                   {formatTotal(variantsByColor[color])}
                 </Text>
               ) : null}
@@ -146,12 +156,12 @@ export function StockMatrix({ product, getQty, selectedVariantId, onVariantPress
                 {t('common:all')}
               </Caption>
               {sizes.map(size => (
-                <Caption key={size} isNumeric style={styles.column}>
+                <Caption key={size} isNumeric style={columnStyle}>
                   {formatTotal(variantsBySize[size])}
                 </Caption>
               ))}
               {hasRowTotals ? (
-                <Text weight="bold" isNumeric style={styles.total}>
+                <Text weight="bold" isNumeric style={totalStyle}>
                   {formatTotal(variants)}
                 </Text>
               ) : null}
@@ -169,8 +179,8 @@ const useStyles = makeStyles(({ colors }) => ({
   table: { flexGrow: 1, gap: spacing.xs },
   row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { width: 72 },
-  column: { flexGrow: 1, width: 36 },
-  total: { width: 40, textAlign: 'right' },
+  column: { flexGrow: 1 },
+  total: { textAlign: 'right' },
   fill: { flex: 1 },
   cell: {
     minHeight: 40,

@@ -1,11 +1,12 @@
+import { without } from 'lodash';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, TextField } from '../../../components';
 import { spacing } from '../../../theme';
 import { MAX_OPTION_NAME_LENGTH, moveOption } from './options';
 
-/** Renames and moves `options[index]`. Each change applies at once. */
-export function OptionRenameRow({ options, index, onChange, onClose }) {
+/** Renames, moves or removes `options[index]`. Each change applies at once. */
+export function OptionEditRow({ options, index, onChange, onClose }) {
   const { t } = useTranslation('products');
   const option = options[index];
   const rename = name =>
@@ -39,7 +40,14 @@ export function OptionRenameRow({ options, index, onChange, onClose }) {
         disabled={index === options.length - 1}
         onPress={() => onChange(moveOption(options, index, 1))}
       />
-      <IconButton icon="check" variant="tonal" label={t('common:done')} onPress={onClose} />
+      <IconButton
+        icon="trash-can-outline"
+        iconSize={20}
+        variant="muted"
+        color="error"
+        label={t('common:remove')}
+        onPress={() => onChange(without(options, option))}
+      />
     </Row>
   );
 }
