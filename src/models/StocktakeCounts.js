@@ -1,5 +1,5 @@
 import { chunk, debounce, keyBy, mapValues, noop, partition, pickBy } from 'lodash';
-import { action, computed, makeObservable, observable } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import { getEnv } from 'mobx-state-tree';
 
 import { listCountChanges, recordCounts } from '../services/api/stocktakes';
@@ -44,8 +44,8 @@ export class StocktakeCounts {
     makeObservable(this, {
       isLoaded: observable,
       hasStorageFailed: observable,
-      serverQuantities: observable.ref,
-      localCountsById: observable.ref,
+      serverQuantities: observableRef,
+      localCountsById: observableRef,
       quantities: computed,
       countedCount: computed,
       pendingCounts: computed,
