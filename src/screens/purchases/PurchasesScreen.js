@@ -15,9 +15,9 @@ import {
   Screen,
 } from '../../components';
 import { useStores } from '../../context/StoresContext';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { usePurchases } from '../../queries/purchases';
 import { useRestockCount } from '../../queries/restock';
-import { useDetailSelection } from '../documentLines/useDetailSelection';
 import { PurchaseDetail } from './PurchaseDetailScreen';
 import { PurchaseRow } from './PurchaseRow';
 

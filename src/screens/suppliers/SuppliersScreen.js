@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Fab, Inset, ListDetail, Screen, SearchBar } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useSuppliers } from '../../queries/suppliers';
-import { useDetailSelection } from '../documentLines/useDetailSelection';
 import { SupplierDetail } from './SupplierDetailScreen';
 import { SupplierList } from './SupplierList';
 

@@ -12,9 +12,9 @@ import {
   TopTabs,
 } from '../../components';
 import { useStores } from '../../context/StoresContext';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useBusinessStores } from '../../queries/stores';
 import { useIncomingTransferCount, useTransfers } from '../../queries/transfers';
-import { useDetailSelection } from '../documentLines/useDetailSelection';
 import { SingleStoreState } from './SingleStoreState';
 import { TransferDetail } from './TransferDetailScreen';
 import { TransferRow } from './TransferRow';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useLayout } from '../../theme';
+import { useLayout } from '../theme';
 
 /** For a ListDetail: `open(id)` selects the item in a wide window, and else opens `routeName`. */
 export function useDetailSelection(routeName, idParam) {
