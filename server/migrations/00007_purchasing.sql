@@ -25,6 +25,7 @@ CREATE TABLE purchase_orders (
   created_by uuid NOT NULL REFERENCES members,
   UNIQUE (business_id, number)
 );
+CREATE INDEX ON purchase_orders (business_id, created_at, id);
 CREATE INDEX ON purchase_orders (store_id, created_at, id);
 CREATE INDEX ON purchase_orders (store_id, status, created_at, id);
 CREATE INDEX ON purchase_orders (supplier_id, created_at, id);
