@@ -61,7 +61,7 @@ export const ProductTile = memo(function ProductTile({
         </Text>
         <Row justify="space-between" align="baseline" isWrapping gap={0} style={styles.figures}>
           {price ? (
-            <Text variant="bodySmall" weight="medium" isNumeric>
+            <Text variant="bodySmall" weight="medium" isNumeric style={styles.price}>
               {price}
             </Text>
           ) : null}
@@ -86,7 +86,8 @@ const useStyles = makeStyles(({ colors }) => ({
   photoFrame: { borderRadius: radii.control },
   pickedFrame: { padding: 2, borderWidth: 2, borderColor: colors.accent },
   texts: { paddingTop: 5, paddingHorizontal: 2 },
-  figures: { columnGap: spacing.xs, marginTop: 1 },
+  figures: { marginTop: 1 },
+  price: { marginRight: spacing.xs },
   newLabel: {
     position: 'absolute',
     top: spacing.sm,

@@ -24,8 +24,10 @@ export function PriceEditor({ label, caption, price, onChange, children }) {
     <Column gap={spacing.md}>
       <Row>
         <Column flex>
-          <Row align="baseline" isWrapping gap={0} style={styles.labels}>
-            <Text weight="semibold">{label}</Text>
+          <Row align="baseline" isWrapping gap={0}>
+            <Text weight="semibold" style={styles.label}>
+              {label}
+            </Text>
             {caption ? (
               <Text variant="bodySmall" color="textSecondary">
                 {caption}
@@ -55,4 +57,4 @@ export function PriceEditor({ label, caption, price, onChange, children }) {
   );
 }
 
-const styles = StyleSheet.create({ labels: { columnGap: 6 } });
+const styles = StyleSheet.create({ label: { marginRight: 6 } });

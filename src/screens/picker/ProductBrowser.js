@@ -95,6 +95,9 @@ export const ProductBrowser = observer(function ProductBrowser({
                 icon="magnify"
                 title={t('noMatch.title')}
                 message={t('noMatch.message')}
+                actionLabel={t('newStyle')}
+                actionIcon="plus"
+                onAction={onAddProduct}
               />
             }
             margin={margin}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, FormSegmentedControl, FormTextField, Sheet } from '../../components';
 import { TIERS } from '../../constants/domain';
 import { useStores } from '../../context/StoresContext';
-import { applyFieldErrors, getErrorMessage } from '../../utils/errors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { createUuid } from '../../utils/ids';
 
 const PHONE_NUMBER = /^\+?[\d\s()-]{5,}$/;
@@ -14,8 +14,8 @@ const PHONE_NUMBER = /^\+?[\d\s()-]{5,}$/;
 export function NewCustomerSheet({ isVisible, initialText, onClose, onCreated }) {
   const { t } = useTranslation('sell');
   const { cart, queue } = useStores();
-  const { control, formState, handleSubmit, reset, setError } = useForm();
-  const error = formState.errors.root?.message;
+  const form = useForm();
+  const { control, reset } = form;
 
   useEffect(() => {
     if (isVisible) {
@@ -30,16 +30,13 @@ export function NewCustomerSheet({ isVisible, initialText, onClose, onCreated })
     }
   }, [isVisible, initialText, cart, reset]);
 
-  const saveCustomer = handleSubmit(async ({ id, name, phone, tier }) => {
-    const request = { id, name: name.trim(), phone: phone.trim() || undefined, tier };
-    try {
-      await queue.submitCustomer(request);
-    } catch (submitError) {
-      if (!applyFieldErrors(submitError, setError, ['name', 'phone'])) {
-        setError('root', { message: getErrorMessage(submitError) });
-      }
-      return;
-    }
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async values => {
+    const request = {
+      ...values,
+      name: values.name.trim(),
+      phone: values.phone.trim() || undefined,
+    };
+    await queue.submitCustomer(request);
     onCreated(request);
     onClose();
   });
@@ -49,13 +46,7 @@ export function NewCustomerSheet({ isVisible, initialText, onClose, onCreated })
       isVisible={isVisible}
       onClose={onClose}
       title={t('customer.new')}
-      footer={
-        <Button
-          label={t('customer.save')}
-          isLoading={formState.isSubmitting}
-          onPress={saveCustomer}
-        />
-      }
+      footer={<Button label={t('customer.save')} isLoading={isSubmitting} onPress={submit} />}
     >
       <FormTextField
         control={control}
@@ -78,7 +69,7 @@ export function NewCustomerSheet({ isVisible, initialText, onClose, onCreated })
         label={t('customer.prices')}
         options={TIERS.map(tier => ({ value: tier, label: t(`common:tier.${tier}`) }))}
       />
-      {error ? <Banner tone="error" message={error} /> : null}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
     </Sheet>
   );
 }

@@ -54,12 +54,7 @@ export function SellHeader({ searchBar, onQuickAdd }) {
     <Row flex={isSearchInline} style={isSearchInline && styles.inlineSearch}>
       {searchBar}
       {onQuickAdd ? (
-        <IconButton
-          icon="camera-plus-outline"
-          variant="tonal"
-          label={t('addStyle')}
-          onPress={onQuickAdd}
-        />
+        <IconButton icon="plus" variant="tonal" label={t('addStyle')} onPress={onQuickAdd} />
       ) : null}
     </Row>
   );
