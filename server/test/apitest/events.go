@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"encoding/json"
 	"errors"
 	"net/http/httptest"
 	"strings"
@@ -87,6 +88,13 @@ func (s *EventStream) readMessage() (StreamMessage, error) {
 	if err := s.socket.SetReadDeadline(time.Now().Add(Timeout)); err != nil {
 		return message, err
 	}
-	err := s.socket.ReadJSON(&message)
+	_, reader, err := s.socket.NextReader()
+	if err != nil {
+		return message, err
+	}
+	// A field that the contract does not declare could leak data.
+	decoder := json.NewDecoder(reader)
+	decoder.DisallowUnknownFields()
+	err = decoder.Decode(&message)
 	return message, err
 }
