@@ -27,7 +27,7 @@ import { useCashEntries, useCashSummary } from '../../queries/cash';
 import { useLayout } from '../../theme';
 import { addDays } from '../../utils/dates';
 import { groupIntoDateSections } from '../../utils/dateSections';
-import { UnsyncedNotice } from '../customers/UnsyncedNotice';
+import { ConnectionBanner } from '../queue/ConnectionBanner';
 import { CashEntryDetails } from './CashEntryDetails';
 import { CashEntryRow } from './CashEntryRow';
 import { CashMovementButton } from './CashMovementButton';
@@ -86,15 +86,18 @@ export const CashJournalScreen = observer(function CashJournalScreen({ navigatio
   }
 
   const filters = (
-    <ChipRow>
-      <DateRangeChip value={range} onChange={setRange} />
-      <FilterChip
-        label={t('method')}
-        value={method}
-        options={PAYMENT_METHODS.map(value => ({ value, label: t(`common:method.${value}`) }))}
-        onChange={setMethod}
-      />
-    </ChipRow>
+    <>
+      <ConnectionBanner />
+      <ChipRow>
+        <DateRangeChip value={range} onChange={setRange} />
+        <FilterChip
+          label={t('method')}
+          value={method}
+          options={PAYMENT_METHODS.map(value => ({ value, label: t(`common:method.${value}`) }))}
+          onChange={setMethod}
+        />
+      </ChipRow>
+    </>
   );
 
   const footer = canMoveCash && (
@@ -116,12 +119,9 @@ export const CashJournalScreen = observer(function CashJournalScreen({ navigatio
         <CardList
           sections={groupIntoDateSections(query.items, formatDate)}
           header={
-            <>
-              <UnsyncedNotice isRelevant={entry => entry.storeId === storeId} />
-              {summaryQuery.data ? (
-                <CashSummaryCard summary={summaryQuery.data} range={range} method={method} />
-              ) : null}
-            </>
+            summaryQuery.data && (
+              <CashSummaryCard summary={summaryQuery.data} range={range} method={method} />
+            )
           }
           renderItem={({ item }) => (
             <CashEntryRow

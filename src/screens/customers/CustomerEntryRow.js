@@ -23,6 +23,7 @@ export const CustomerEntryRow = observer(function CustomerEntryRow({ entry }) {
   const { formatMoney, formatRelativeDate } = useFormat();
   const { session } = useStores();
   const getDocumentLink = useDocumentLink();
+  const [mainDetail] = getEntryDetails(entry);
   // A balance spans every store, so it lists documents that this member may not open.
   const canOpen = entry.store_id
     ? Boolean(session.getStore(entry.store_id)) || session.isOwner
@@ -32,7 +33,7 @@ export const CustomerEntryRow = observer(function CustomerEntryRow({ entry }) {
     <ListItem
       {...ENTRY_ICONS[entry.kind]}
       title={getEntryTitle(entry)}
-      subtitle={[formatRelativeDate(entry.date), ...getEntryDetails(entry)].join(' · ')}
+      subtitle={[formatRelativeDate(entry.date), mainDetail].filter(Boolean).join(' · ')}
       value={formatMoney(entry.amount, { signed: true })}
       valueColor={isNegativeAmount(entry.amount) ? 'success' : 'text'}
       valueCaption={t('runningBalance', { amount: formatMoney(entry.running_balance) })}

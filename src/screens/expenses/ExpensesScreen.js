@@ -23,6 +23,7 @@ import { useExpenseCategories, useExpenses } from '../../queries/expenses';
 import { useLayout } from '../../theme';
 import { getMonthRange } from '../../utils/dates';
 import { groupIntoDateSections } from '../../utils/dateSections';
+import { ConnectionBanner } from '../queue/ConnectionBanner';
 import { ExpenseEditor } from './ExpenseFormScreen';
 
 function ExpenseRow({ expense, isSelected, onPress }) {
@@ -59,7 +60,7 @@ export const ExpensesScreen = observer(function ExpensesScreen({ navigation }) {
   function openExpense(expenseId) {
     if (!isWide) {
       navigation.navigate('ExpenseForm', { expenseId });
-    } else if (editor && isEditorDirty) {
+    } else if (editor && editor.expenseId !== expenseId && isEditorDirty) {
       confirmDiscard(() => setEditor({ expenseId }));
     } else {
       setEditor({ expenseId });
@@ -67,15 +68,18 @@ export const ExpensesScreen = observer(function ExpensesScreen({ navigation }) {
   }
 
   const filters = (
-    <ChipRow>
-      <DateRangeChip isClearable value={range} onChange={setRange} />
-      <FilterChip
-        label={t('category')}
-        value={category}
-        options={categories.map(name => ({ value: name, label: name }))}
-        onChange={setCategory}
-      />
-    </ChipRow>
+    <>
+      <ConnectionBanner />
+      <ChipRow>
+        <DateRangeChip isClearable value={range} onChange={setRange} />
+        <FilterChip
+          label={t('category')}
+          value={category}
+          options={categories.map(name => ({ value: name, label: name }))}
+          onChange={setCategory}
+        />
+      </ChipRow>
+    </>
   );
 
   const list = (

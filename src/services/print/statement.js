@@ -17,7 +17,7 @@ const STYLES = `
   .customer-name { font-size: 1.25em; font-weight: 700; }
   .closing-balance { font-size: 2.4em; font-weight: 700; line-height: 1.15; letter-spacing: -0.02em; }
   .figures { display: flex; flex-wrap: wrap; overflow: hidden; border: 1px solid #ccc; border-radius: 6px; }
-  .figures > div { flex: 1 0 25%; margin: -1px 0 0 -1px; padding: 0.7em 1em; border: solid #ccc; border-width: 1px 0 0 1px; }
+  .figures > div { flex: 1 0 20%; margin: -1px 0 0 -1px; padding: 0.7em 1em; border: solid #ccc; border-width: 1px 0 0 1px; }
   .figures .muted, .addressee .muted { font-size: 0.9em; }
   .totals { margin: 1.4em 0; }
   .totals .strong { font-size: 1.15em; white-space: nowrap; }
