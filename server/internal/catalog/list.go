@@ -39,13 +39,18 @@ var productKeysets = map[api.ProductSort]database.Keyset[listedProduct]{
 	},
 }
 
-// PostgreSQL evaluates each subquery only for the rows of the page, unless it sorts or filters.
-const listedProductColumns = `products.*,
-	(SELECT coalesce(sum(qty), 0) FROM variants JOIN stock_levels ON variant_id = variants.id
-		WHERE variants.product_id = products.id AND store_id = ANY(?)) AS stock_qty,
-	(SELECT coalesce(sum(qty), 0) FROM unnest(CAST(? AS uuid[]), CAST(? AS timestamptz[])) AS period (store_id, start_time)
+// PostgreSQL evaluates a subquery only for the rows of the page, unless it sorts or filters by it.
+const (
+	unitsSoldColumn = `(SELECT coalesce(sum(qty), 0)
+		FROM unnest(CAST(? AS uuid[]), CAST(? AS timestamptz[])) AS period (store_id, start_time)
 		JOIN order_lines AS line ON line.store_id = period.store_id AND occurred_at >= start_time
 		WHERE line.product_id = products.id AND NOT voided) AS units_sold`
+	stockQtyColumn = `(SELECT coalesce(sum(qty), 0) FROM variants JOIN stock_levels ON variant_id = variants.id
+		WHERE variants.product_id = products.id AND store_id = ANY(?)) AS stock_qty`
+	// When every product's stock is needed, one aggregate is faster than stockQtyColumn.
+	stockQtyJoin = `LEFT JOIN (SELECT product_id, sum(qty) AS qty FROM stock_levels WHERE store_id = ANY(?) GROUP BY 1)
+		AS stock ON stock.product_id = products.id`
+)
 
 // A product is low when its stock is at or below the sum of its reorder points, if that is above 0.
 const lowStockCondition = `stock_qty <=
@@ -79,7 +84,13 @@ func selectListedProducts(db *gorm.DB, actor authz.Actor, params api.ListProduct
 	startTimes := pq.StringArray(lo.Map(stores, func(store authz.Store, _ int) string {
 		return getRecentSalesStart(actor, store).Format(time.RFC3339)
 	}))
-	products := db.Table("products").Select(listedProductColumns, storeIDs, storeIDs, startTimes)
+	products := db.Table("products")
+	if lo.FromPtr(params.Sort) == api.ProductSortStock || lo.FromPtr(params.LowStock) {
+		products = products.Select("products.*, coalesce(stock.qty, 0) AS stock_qty, "+unitsSoldColumn, storeIDs, startTimes).
+			Joins(stockQtyJoin, storeIDs)
+	} else {
+		products = products.Select("products.*, "+stockQtyColumn+", "+unitsSoldColumn, storeIDs, storeIDs, startTimes)
+	}
 	query := db.Table("(?) AS products", products).
 		Where("business_id = ? AND archived = ?", actor.BusinessID, lo.FromPtr(params.Archived))
 
