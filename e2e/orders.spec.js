@@ -126,3 +126,11 @@ test('prints the receipt with the new balance', async ({ app, shop }) => {
     /New balance<\/span><span class="number">\$80\.00/,
   );
 });
+
+test('shares the receipt as a PDF named after the order', async ({ app, shop }) => {
+  await openWholesaleOrder({ app, shop }, { paid: '120' });
+
+  await app.getButton('Share').click();
+
+  expect((await app.readShared()).fileName).toContain('Order A-1');
+});

@@ -13,7 +13,11 @@ export function ReturnOrderScreen({ route }) {
   }
   return (
     <Screen title={t('return.title')} isScrollable={false}>
-      <QueryState query={query} skeleton={<DetailSkeleton />} errorTitle={t('detail.error')} />
+      <QueryState
+        query={query}
+        skeleton={<DetailSkeleton isInset />}
+        errorTitle={t('detail.error')}
+      />
     </Screen>
   );
 }

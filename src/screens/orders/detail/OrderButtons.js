@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../components';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 
+// "Print" is the shortest label in every language, which leaves the others room on a small phone.
+const WIDE_BUTTON_FLEX = 1.2;
+
 const SecondaryButton = props =>
-  props.onPress ? <Button variant="outlined" isCompact flex {...props} /> : null;
+  props.onPress ? <Button variant="outlined" isCompact flex={WIDE_BUTTON_FLEX} {...props} /> : null;
 
 /** `actions` is from `useOrderActions`, and `receipt` from `useReceipt`. */
 export function OrderButtons({ actions, receipt, isNewSale }) {
@@ -15,6 +18,7 @@ export function OrderButtons({ actions, receipt, isNewSale }) {
     <>
       <Row>
         <SecondaryButton
+          flex={1}
           icon="printer-outline"
           label={t('common:print')}
           onPress={receipt.printReceipt}

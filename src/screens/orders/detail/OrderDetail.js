@@ -105,7 +105,11 @@ export const OrderDetail = observer(function OrderDetail({ orderId, clientUuid, 
       {isDiscarded ? (
         <EmptyState icon="receipt-text-remove-outline" title={t('detail.discarded')} />
       ) : (
-        <QueryState query={query} skeleton={<DetailSkeleton />} errorTitle={t('detail.error')} />
+        <QueryState
+          query={query}
+          skeleton={<DetailSkeleton isInset />}
+          errorTitle={t('detail.error')}
+        />
       )}
     </Screen>
   );

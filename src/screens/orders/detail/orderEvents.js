@@ -21,7 +21,7 @@ function describePayment(payment, { t, formatMoney }) {
     icon: isReceived ? 'cash-check' : 'cash-remove',
     tone: isReceived ? 'success' : 'neutral',
     title: getPaymentTitle(payment, t),
-    notes: [payment.voided && t('orders:payment.voided')],
+    notes: [payment.voided && t('orders:status.voided')],
     value: formatMoney(payment.amount),
     link: { type: 'payment', id: payment.id },
   };
