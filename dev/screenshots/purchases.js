@@ -91,3 +91,13 @@ stateScene('restock-empty', async ({ app, network }) => {
   await network.respond('/restock-suggestions?', EMPTY_PAGE);
   await app.open('Restock');
 });
+
+stateScene('printout', async ({ app, demo, page, t }) => {
+  await app.open('PurchaseDetail', { purchaseId: await findPurchaseId(demo, 'partial') });
+  await app.getButton(t('purchases:share.title')).click();
+  await app.getButton(t('purchases:share.pdf')).click();
+  const { html } = await app.readShared();
+  await page.goto('about:blank');
+  await page.setViewportSize({ width: 680, height: 700 });
+  await page.setContent(html);
+});
