@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components';
-import { FormSheet } from '../../components/Form/FormSheet';
+import { FormSheet, showToast } from '../../components';
 import { useChangePassword } from '../../queries/account';
 import { getNextFieldProps, NewPasswordField, PasswordField } from '../auth/CredentialFields';
 import { useProtectedForm } from './useProtectedForm';

@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormTextField, showToast } from '../../components';
-import { FormSheet } from '../../components/Form/FormSheet';
+import { Banner, FormSheet, FormTextField, showToast } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useDeleteAccount } from '../../queries/account';
 import { normalizeSearchText } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '../../components/Form/FormSheet';
+import { FormSheet } from '../../components';
 import { useSetRecoveryEmail } from '../../queries/account';
 import { getNextFieldProps, LoginIdentifierField, PasswordField } from '../auth/CredentialFields';
 import { useProtectedForm } from './useProtectedForm';

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { FormSheet } from '../../components/Form/FormSheet';
+import { FormSheet } from '../../components';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { NameField } from '../auth/CredentialFields';
 

@@ -1,10 +1,11 @@
+import { uniq } from 'lodash';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormSelectField, ListCard, ListItem, Screen } from '../../components';
+import { FormSelectField, ListCard, ListItem, Screen, SubmitFooter } from '../../components';
 import { CURRENCY_CODES, getCurrencySymbol } from '../../constants/currencies';
 import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import { useStores } from '../../context/StoresContext';
@@ -15,7 +16,6 @@ import { getNextFieldProps, NameField } from './CredentialFields';
 import { FormIntro } from './FormIntro';
 import { guessCurrency } from './guessCurrency';
 import { JoinBusinessSheet } from './JoinBusinessSheet';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
 
 export const CreateBusinessScreen = observer(function CreateBusinessScreen({ navigation }) {
   const { t } = useTranslation('auth');
@@ -30,7 +30,7 @@ export const CreateBusinessScreen = observer(function CreateBusinessScreen({ nav
   const currencyOptions = CURRENCY_CODES.map(code => ({
     value: code,
     label: t(`currency.${code}`),
-    description: `${code} · ${getCurrencySymbol(code)}`,
+    description: uniq([code, getCurrencySymbol(code)]).join(' · '),
   }));
 
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Screen } from '../../components';
+import { Banner, Screen, SubmitFooter } from '../../components';
 import { useDeviceRegion } from '../../hooks/useDeviceRegion';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useResetPassword, useSendResetCode } from '../../queries/account';
@@ -14,7 +14,6 @@ import {
   useCredentialMessages,
 } from './CredentialFields';
 import { FormIntro } from './FormIntro';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { TextLink } from './TextLink';
 
 function SendCodeStep({ loginIdentifier, onContinue }) {

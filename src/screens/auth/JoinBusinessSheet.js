@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { CodeField, useCredentialMessages } from './CredentialFields';
-import { FormSheet } from '../../components/Form/FormSheet';
+import { FormSheet } from '../../components';
 
 export function JoinBusinessSheet({ isVisible, onClose }) {
   const { t } = useTranslation('auth');

@@ -2,12 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '../../components';
+import { FormSheet, FormTextField } from '../../components';
 import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { parseServerAddress } from '../../utils/serverAddress';
-import { FormSheet } from '../../components/Form/FormSheet';
 
 export const ServerAddressSheet = observer(function ServerAddressSheet({ isVisible, onClose }) {
   const { t } = useTranslation('auth');

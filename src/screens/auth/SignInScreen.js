@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Column, OptionSheet, Row, Text } from '../../components';
+import { Banner, Button, Column, OptionSheet, Row, SubmitFooter, Text } from '../../components';
 import { LANGUAGES } from '../../constants/settings';
 import { useStores } from '../../context/StoresContext';
 import { useDeviceRegion } from '../../hooks/useDeviceRegion';
@@ -18,7 +18,6 @@ import {
 } from './CredentialFields';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { SignInLayout } from './SignInLayout';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { TextLink } from './TextLink';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components';
+import { Screen, SubmitFooter } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useDeviceRegion } from '../../hooks/useDeviceRegion';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -15,7 +15,6 @@ import {
   useCredentialMessages,
 } from './CredentialFields';
 import { FormIntro } from './FormIntro';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { TextLink } from './TextLink';
 
 /** Asks for an invite code when the route has the parameter `inviteCode`, even an empty one. */

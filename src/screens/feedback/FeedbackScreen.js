@@ -2,8 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormTextField, Screen, showToast } from '../../components';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
+import { FormTextField, Screen, showToast, SubmitFooter } from '../../components';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useCreateFeedback } from '../../queries/account';

@@ -2,8 +2,7 @@ import { compact, pick } from 'lodash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
+import { Screen, SubmitFooter } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useDeviceRegion } from '../../hooks/useDeviceRegion';
 import { useFormSubmit } from '../../hooks/useFormSubmit';

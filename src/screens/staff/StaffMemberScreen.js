@@ -2,8 +2,14 @@ import { pick } from 'lodash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, DetailSkeleton, QueryState, Screen, showToast } from '../../components';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
+import {
+  Banner,
+  DetailSkeleton,
+  QueryState,
+  Screen,
+  showToast,
+  SubmitFooter,
+} from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';

@@ -11,8 +11,8 @@ import {
   Screen,
   SectionHeader,
   showToast,
+  SubmitFooter,
 } from '../../components';
-import { SubmitFooter } from '../../components/Form/SubmitFooter';
 import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
