@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -66,7 +67,9 @@ func (s *Server) DeleteAccount(c *gin.Context) {
 	if !bindJSON(c, &request) || !s.checkPassword(c, request.Password) {
 		return
 	}
-	photoPaths, err := account.DeleteAccount(s.getDB(c), getActor(c), request)
+	// Deleting a large business can outlast the connection, and a rollback would fail every retry too.
+	db := s.DB.WithContext(context.WithoutCancel(c.Request.Context()))
+	photoPaths, err := account.DeleteAccount(db, getActor(c), request)
 	if err == nil {
 		s.publishEvent(c, api.DocumentTypeMember, getActor(c).MemberID, nil)
 		s.getPhotoStorage().Remove(photoPaths...)

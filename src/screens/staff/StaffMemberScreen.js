@@ -1,4 +1,5 @@
 import { pick } from 'lodash';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -29,13 +30,14 @@ function MemberNotice({ member }) {
   return member.active ? null : <Banner tone="warning" message={t('member.inactive')} />;
 }
 
-function MemberEditor({ member }) {
+function MemberEditor({ member, onDirtyChange }) {
   const { t } = useTranslation('staff');
   const { formatRelativeDateTime } = useFormat();
   const updateMember = useUpdateStaffMember(member.id);
   const form = useForm({ values: getAccess(member) });
   const { isDirty } = form.formState;
   useUnsavedChangesGuard(isDirty);
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
   const submission = useFormSubmit(form, async values => {
     const request = member.active ? values : { ...values, active: true };
     form.reset(getAccess(await updateMember.mutateAsync(request)));
@@ -71,12 +73,12 @@ function MemberEditor({ member }) {
   );
 }
 
-export function StaffMemberDetail({ memberId }) {
+export function StaffMemberDetail({ memberId, onDirtyChange }) {
   const { t } = useTranslation('staff');
   const query = useStaffMember(memberId);
 
   return query.data ? (
-    <MemberEditor key={memberId} member={query.data} />
+    <MemberEditor key={memberId} member={query.data} onDirtyChange={onDirtyChange} />
   ) : (
     <Screen title={t('member.title')} isScrollable={false}>
       <QueryState query={query} skeleton={<DetailSkeleton />} />

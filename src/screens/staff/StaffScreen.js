@@ -1,8 +1,9 @@
 import { partition } from 'lodash';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, CardList, Fab, ListDetail, QueryState, Screen } from '../../components';
+import { DiscardDialogContext } from '../../context/DiscardDialogContext';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useInvites, useStaff } from '../../queries/staff';
 import { useLayout } from '../../theme';
@@ -20,6 +21,8 @@ export function StaffScreen({ navigation }) {
     Promise.all([staff.refetch(), invites.refetch()]),
   );
   const [selectedMemberId, setSelectedMemberId] = useState(null);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const confirmDiscard = useContext(DiscardDialogContext);
   const [inviteMenu, setInviteMenu] = useState({ isVisible: false });
 
   const [activeMembers, inactiveMembers] = partition(staff.items, 'active');
@@ -29,8 +32,15 @@ export function StaffScreen({ navigation }) {
     { key: 'inactive', title: t('section.inactive'), data: inactiveMembers },
   ];
 
-  const openMember = memberId =>
-    isWide ? setSelectedMemberId(memberId) : navigation.navigate('StaffMember', { memberId });
+  const openMember = memberId => {
+    if (!isWide) {
+      navigation.navigate('StaffMember', { memberId });
+    } else if (hasUnsavedChanges && memberId !== selectedMemberId) {
+      confirmDiscard(() => setSelectedMemberId(memberId));
+    } else {
+      setSelectedMemberId(memberId);
+    }
+  };
 
   const renderItem = ({ item, section }) =>
     section.key === 'invited' ? (
@@ -88,7 +98,11 @@ export function StaffScreen({ navigation }) {
   return (
     <ListDetail
       list={list}
-      detail={selectedMemberId && <StaffMemberDetail memberId={selectedMemberId} />}
+      detail={
+        selectedMemberId && (
+          <StaffMemberDetail memberId={selectedMemberId} onDirtyChange={setHasUnsavedChanges} />
+        )
+      }
       placeholder={t('placeholder')}
       placeholderIcon="shield-account-outline"
     />

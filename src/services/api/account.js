@@ -1,3 +1,6 @@
+// An owner's deletion removes every record of the business.
+const DELETION_TIMEOUT_MS = 120000;
+
 /** @param {import('./schema').UpdateUserRequest} request */
 export const updateUser = (client, request) => client.patch('/me', request);
 
@@ -8,7 +11,8 @@ export const changePassword = (client, request) => client.post('/me/password', r
 export const setRecoveryEmail = (client, request) => client.put('/me/recovery-email', request);
 
 /** @param {import('./schema').DeleteAccountRequest} request */
-export const deleteAccount = (client, request) => client.post('/me/delete', request);
+export const deleteAccount = (client, request) =>
+  client.post('/me/delete', request, { timeout: DELETION_TIMEOUT_MS });
 
 /** @param {import('./schema').SendResetCodeRequest} request */
 export const sendResetCode = (client, request) => client.post('/auth/reset-code', request);
