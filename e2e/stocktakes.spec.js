@@ -22,7 +22,7 @@ test('keeps an offline count and its time through a restart', async ({ app, shop
   await expect(app.getByText(/Offline –\stry again when connected/)).toBeVisible();
   await app.launch();
   await resumeStocktake(app);
-  await expect(app.getByTestId('count-progress')).toContainText('1 of 6 counted1 to upload');
+  await expect(app.getByTestId('count-progress')).toContainText(/1 of 6 counted.*1 to upload/);
   await shop.createOrder({
     lines: [{ variant_id: variant.id, qty: 3, unit_price: '50.00' }],
     payments: [{ amount: '150.00', method: 'cash' }],

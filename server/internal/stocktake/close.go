@@ -27,7 +27,7 @@ func PostStocktake(db *gorm.DB, actor authz.Actor, stocktakeID uuid.UUID) (api.S
 		if err != nil {
 			return err
 		}
-		if err := ledger.RecordStockCounts(tx, actor, stocktake.store, stocktake.ID, counts); err != nil {
+		if err := ledger.RecordStockCounts(tx, actor, stocktake.StoreID, stocktake.ID, counts); err != nil {
 			return err
 		}
 		totals, err := sumLines(tx, stocktake.Stocktake)

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildOrderRequest, buildProduct, buildStockLevels } from '../../testing/builders';
 import { errorResponse } from '../../testing/fakeServer';
@@ -12,6 +12,17 @@ const BARCODE = '00417';
 const product = buildProduct();
 const variant = Object.assign(product.variants[0], { barcode: BARCODE });
 const earlierCounts = [{ variant_id: variant.id, counted: 5 }];
+
+const LINE = {
+  variant_id: variant.id,
+  product_id: product.id,
+  product_name: product.name,
+  color: variant.color,
+  size: variant.size,
+  expected: 6,
+  counted: 5,
+  delta: -1,
+};
 
 const TOTALS = {
   difference_count: 1,
@@ -30,13 +41,22 @@ async function renderStocktake(Component, { serverCounts = [], category, ...opti
     responses: {
       ...buildStocktakeResponses(stocktake, serverCounts),
       'GET /stocktakes/:id/totals': TOTALS,
-      'GET /stocktakes/:id/lines': { items: [], next_cursor: null },
+      'GET /stocktakes/:id/lines': { items: [LINE], next_cursor: null },
     },
     ...options,
   });
   const counts = app.stores.counts.getCounts(stocktake);
   await act(counts.synchronize);
   return { ...app, counts };
+}
+
+async function renderReview(options) {
+  const app = await renderStocktake(StocktakeReviewScreen, {
+    serverCounts: earlierCounts,
+    ...options,
+  });
+  await screen.findByTestId('stocktake-line');
+  return app;
 }
 
 async function scanBarcode() {
@@ -81,10 +101,8 @@ test('does not count a barcode outside the category', async () => {
 });
 
 test('updating stock says that it needs a connection', async () => {
-  const { deviceAdapters } = await renderStocktake(StocktakeReviewScreen, {
-    serverCounts: earlierCounts,
-  });
-  await waitFor(() => expect(screen.getByTestId('update-stock')).toBeEnabled());
+  const { deviceAdapters } = await renderReview();
+  expect(screen.getByTestId('update-stock')).toBeEnabled();
 
   await act(async () => deviceAdapters.connectivity.setConnected(false));
 
@@ -93,8 +111,7 @@ test('updating stock says that it needs a connection', async () => {
 });
 
 test('updating stock waits for a queued sale', async () => {
-  await renderStocktake(StocktakeReviewScreen, {
-    serverCounts: earlierCounts,
+  await renderReview({
     async prepare({ server, stores }) {
       server.respond('POST /orders', errorResponse(503, 'service_unavailable'));
       await stores.queue.submitOrder(buildOrderRequest(product));
@@ -106,9 +123,7 @@ test('updating stock waits for a queued sale', async () => {
 });
 
 test('updating stock waits for a count that has not been uploaded', async () => {
-  const { server, counts } = await renderStocktake(StocktakeReviewScreen, {
-    serverCounts: earlierCounts,
-  });
+  const { server, counts } = await renderReview();
   server.respond('PATCH /stocktakes/:id/lines', errorResponse(503, 'service_unavailable'));
 
   act(() => counts.record({ [variant.id]: 4 }));
@@ -118,8 +133,20 @@ test('updating stock waits for a count that has not been uploaded', async () => 
   expect(screen.getByTestId('update-stock')).toBeDisabled();
 });
 
+test('shows a count that is corrected offline', async () => {
+  const { deviceAdapters, counts } = await renderReview();
+  await act(async () => deviceAdapters.connectivity.setConnected(false));
+
+  fireEvent.press(screen.getByRole('button', { name: /Change count/ }));
+  fireEvent.changeText(await screen.findByLabelText('Counted'), '9');
+  fireEvent.press(screen.getByText('Save'));
+  await act(counts.synchronize);
+
+  expect(screen.getByTestId('stocktake-line')).toHaveTextContent(/69$/);
+});
+
 test('shows net pieces to a member who may not see costs', async () => {
-  await renderStocktake(StocktakeReviewScreen, { serverCounts: earlierCounts });
+  await renderReview();
 
   expect(await screen.findByTestId('stocktake-totals')).toHaveTextContent(/Net pieces−1$/);
 });

@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -49,12 +50,20 @@ function DeltaBadge({ delta }) {
   );
 }
 
+/** Shows a count that waits to upload in place of the server's, whose difference is then unknown. */
+function applyLocalCount(line, localCount) {
+  return localCount && !localCount.isRejected
+    ? { ...line, counted: localCount.counted, delta: undefined }
+    : line;
+}
+
 /** With `onEdit`, the count is a button. */
-export function ReviewLine({ line, onEdit }) {
+export const ReviewLine = observer(function ReviewLine({ line: serverLine, counts, onEdit }) {
   const { t } = useTranslation('stocktakes');
   const { formatNumber } = useFormat();
   const { width } = useLayout();
   const styles = useStyles();
+  const line = applyLocalCount(serverLine, counts.localCountsById[serverLine.variant_id]);
   const variantName = joinDetails(line.color, line.size);
   const countedText = line.counted === null ? '–' : formatNumber(line.counted);
   const counted = (
@@ -103,7 +112,7 @@ export function ReviewLine({ line, onEdit }) {
       </Row>
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   headings: { paddingHorizontal: spacing.md + 1, marginBottom: -spacing.xs },

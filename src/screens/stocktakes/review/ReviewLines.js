@@ -53,7 +53,14 @@ function TotalsCard({ totals }) {
 }
 
 /** The totals and the lines of one result. Without `onEdit` and `onZeroUncounted` it is read-only. */
-export function ReviewLines({ stocktakeId, totalsQuery, notices, onEdit, onZeroUncounted }) {
+export function ReviewLines({
+  stocktakeId,
+  counts,
+  totalsQuery,
+  notices,
+  onEdit,
+  onZeroUncounted,
+}) {
   const { t } = useTranslation('stocktakes');
   const { formatNumber } = useFormat();
   const [result, setResult] = useState('different');
@@ -73,7 +80,7 @@ export function ReviewLines({ stocktakeId, totalsQuery, notices, onEdit, onZeroU
     <CardList
       data={lines.items}
       keyExtractor={line => line.variant_id}
-      renderItem={({ item }) => <ReviewLine line={item} onEdit={onEdit} />}
+      renderItem={({ item }) => <ReviewLine line={item} counts={counts} onEdit={onEdit} />}
       extraData={onEdit}
       header={
         <>

@@ -100,11 +100,12 @@ export const ReviewView = observer(function ReviewView({
         >
           <ReviewLines
             stocktakeId={stocktake.id}
+            counts={counts}
             totalsQuery={totalsQuery}
             notices={
               <>
                 {isOpen ? null : (
-                  <Banner tone="success" title={t('status.posted')} message={closingText} />
+                  <Banner tone="success" message={joinDetails(t('status.posted'), closingText)} />
                 )}
                 {unsavedCountBanners}
               </>
