@@ -1,19 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListDetail } from '../../components';
-import { useLayout } from '../../theme';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { OrderDetail } from './detail/OrderDetail';
 import { OrderList } from './list/OrderList';
 
-export function OrdersScreen({ navigation, route }) {
+export function OrdersScreen({ route }) {
   const { t } = useTranslation('orders');
-  const { isWide } = useLayout();
-  const [selectedId, setSelectedId] = useState(null);
+  const { selectedId, open } = useDetailSelection('OrderDetail', 'orderId');
   const customerId = route.params?.customerId;
-
-  const openOrder = orderId =>
-    isWide ? setSelectedId(orderId) : navigation.navigate('OrderDetail', { orderId });
 
   return (
     <ListDetail
@@ -21,8 +16,8 @@ export function OrdersScreen({ navigation, route }) {
         <OrderList
           key={customerId}
           customerId={customerId}
-          selectedId={isWide ? selectedId : null}
-          onSelect={openOrder}
+          selectedId={selectedId}
+          onSelect={open}
         />
       }
       detail={selectedId && <OrderDetail key={selectedId} orderId={selectedId} />}
