@@ -56,10 +56,7 @@ export { ConfirmDialog } from './Modal/ConfirmDialog';
 export { Modal } from './Modal/Modal';
 export { OptionSheet } from './Modal/OptionSheet';
 export { Sheet } from './Modal/Sheet';
-export {
-  PAYMENT_METHOD_ICONS,
-  PaymentMethodPicker,
-} from './PaymentMethodPicker/PaymentMethodPicker';
+export { PaymentMethodPicker } from './PaymentMethodPicker/PaymentMethodPicker';
 export { ProductPhoto } from './ProductPhoto/ProductPhoto';
 export { ProductTile } from './ProductTile/ProductTile';
 export { ProgressBar } from './ProgressBar/ProgressBar';

@@ -9,7 +9,7 @@ import { SegmentedControl } from '../SegmentedControl/SegmentedControl';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
-export const PAYMENT_METHOD_ICONS = {
+const PAYMENT_METHOD_ICONS = {
   cash: 'cash',
   transfer: 'bank-outline',
   card: 'credit-card-outline',
