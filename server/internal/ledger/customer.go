@@ -50,7 +50,7 @@ func RecordCustomerEntries(
 		)
 		SELECT * FROM customer`,
 		balanceChange, customerID, actor.BusinessID,
-		source.Type, source.ID, source.OccurredAt, actor.RequestTime, actor.MemberID, database.JSON(records)).Scan(&customer)
+		source.Type, source.ID, source.OccurredAt, actor.RequestTime, actor.MemberID, database.JSON(records)).Find(&customer)
 	if result.Error != nil {
 		return model.Customer{}, fmt.Errorf("append customer entries: %w", result.Error)
 	}

@@ -98,7 +98,7 @@ func appendStockMoves(tx *gorm.DB, actor authz.Actor, change StockChange) (map[u
 			}
 		})
 		err := tx.Raw(appendStockMovesSQL, change.Store.ID, change.Reason, change.Source.Type, change.Source.ID,
-			change.Note, actor.RequestTime, actor.MemberID, database.JSON(records)).Scan(&levels).Error
+			change.Note, actor.RequestTime, actor.MemberID, database.JSON(records)).Find(&levels).Error
 		if err != nil {
 			return nil, fmt.Errorf("append stock moves: %w", err)
 		}

@@ -30,11 +30,12 @@ type PricedVariant struct {
 // not the business's. Every document that moves stock resolves its lines through it.
 func LoadVariants(tx *gorm.DB, actor authz.Actor, variantIDs database.UUIDArray) (map[uuid.UUID]PricedVariant, error) {
 	var variants []PricedVariant
+	// The subquery hides the array's length, so PostgreSQL keeps one plan and does not plan each sale.
 	err := tx.Raw(`
 		SELECT variants.id, product_id, code AS product_code, name AS product_name, color, size,
 			cost, retail_price, wholesale_price
 		FROM variants JOIN products ON products.id = product_id
-		WHERE variants.id = ANY(?) AND products.business_id = ?`, variantIDs, actor.BusinessID).Scan(&variants).Error
+		WHERE variants.id = ANY(ARRAY(SELECT unnest(CAST(? AS uuid[])))) AND products.business_id = ?`, variantIDs, actor.BusinessID).Find(&variants).Error
 	if err != nil {
 		return nil, fmt.Errorf("load variants: %w", err)
 	}
