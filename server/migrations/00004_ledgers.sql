@@ -27,6 +27,7 @@ CREATE TABLE stock_levels (
   PRIMARY KEY (variant_id, store_id)
 );
 CREATE INDEX ON stock_levels (store_id, change_xid, variant_id);
+CREATE INDEX ON stock_levels (store_id) WHERE qty < 0;
 
 -- In all ledgers, IDs are UUIDv7, so (occurred_at, id) orders rows by time and then by insertion.
 CREATE TABLE stock_moves (

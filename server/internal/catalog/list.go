@@ -39,16 +39,17 @@ var productKeysets = map[api.ProductSort]database.Keyset[listedProduct]{
 	},
 }
 
-// PostgreSQL evaluates a subquery only for the rows of the page, unless it sorts or filters by it.
+// Each figure has a subquery, which PostgreSQL evaluates only for the rows of the page, and a join
+// for a list that is sorted or filtered by it and so needs it for every product.
 const (
-	unitsSoldColumn = `(SELECT coalesce(sum(qty), 0)
-		FROM unnest(CAST(? AS uuid[]), CAST(? AS timestamptz[])) AS period (store_id, start_time)
-		JOIN order_lines AS line ON line.store_id = period.store_id AND occurred_at >= start_time
-		WHERE line.product_id = products.id AND NOT voided) AS units_sold`
-	stockQtyColumn = `(SELECT coalesce(sum(qty), 0) FROM variants JOIN stock_levels ON variant_id = variants.id
-		WHERE variants.product_id = products.id AND store_id = ANY(?)) AS stock_qty`
-	// When every product's stock is needed, one aggregate is faster than stockQtyColumn.
-	stockQtyJoin = `LEFT JOIN (SELECT product_id, sum(qty) AS qty FROM stock_levels WHERE store_id = ANY(?) GROUP BY 1)
+	recentLines = `unnest(CAST(@stores AS uuid[]), CAST(@starts AS timestamptz[])) AS period (store_id, start_time)
+		JOIN order_lines AS line ON line.store_id = period.store_id AND occurred_at >= start_time AND NOT voided`
+	unitsSoldSubquery = `(SELECT sum(qty) FROM ` + recentLines + ` WHERE line.product_id = products.id)`
+	unitsSoldJoin     = `LEFT JOIN (SELECT product_id, sum(qty) AS qty FROM ` + recentLines + ` GROUP BY 1)
+		AS sold ON sold.product_id = products.id`
+	stockQtySubquery = `(SELECT sum(qty) FROM variants JOIN stock_levels ON variant_id = variants.id
+		WHERE variants.product_id = products.id AND store_id = ANY(@stores))`
+	stockQtyJoin = `LEFT JOIN (SELECT product_id, sum(qty) AS qty FROM stock_levels WHERE store_id = ANY(@stores) GROUP BY 1)
 		AS stock ON stock.product_id = products.id`
 )
 
@@ -84,13 +85,15 @@ func selectListedProducts(db *gorm.DB, actor authz.Actor, params api.ListProduct
 	startTimes := pq.StringArray(lo.Map(stores, func(store authz.Store, _ int) string {
 		return getRecentSalesStart(actor, store).Format(time.RFC3339)
 	}))
-	products := db.Table("products")
+	stockQty, unitsSold, joins := stockQtySubquery, unitsSoldSubquery, ""
 	if lo.FromPtr(params.Sort) == api.ProductSortStock || lo.FromPtr(params.LowStock) {
-		products = products.Select("products.*, coalesce(stock.qty, 0) AS stock_qty, "+unitsSoldColumn, storeIDs, startTimes).
-			Joins(stockQtyJoin, storeIDs)
-	} else {
-		products = products.Select("products.*, "+stockQtyColumn+", "+unitsSoldColumn, storeIDs, storeIDs, startTimes)
+		stockQty, joins = "stock.qty", stockQtyJoin
 	}
+	if lo.FromPtr(params.Sort) == api.ProductSortSales {
+		unitsSold, joins = "sold.qty", joins+" "+unitsSoldJoin
+	}
+	products := db.Raw(fmt.Sprintf("SELECT products.*, coalesce(%s, 0) AS stock_qty, coalesce(%s, 0) AS units_sold FROM products %s",
+		stockQty, unitsSold, joins), map[string]any{"stores": storeIDs, "starts": startTimes})
 	query := db.Table("(?) AS products", products).
 		Where("business_id = ? AND archived = ?", actor.BusinessID, lo.FromPtr(params.Archived))
 

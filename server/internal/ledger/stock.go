@@ -58,8 +58,7 @@ func RecordStockMoves(tx *gorm.DB, actor authz.Actor, change StockChange) error 
 		return err
 	}
 
-	// A count is a fact, whatever level results from the moves that followed it.
-	if change.Store.AllowNegativeStock || change.Reason == api.StockMoveReasonStocktake {
+	if change.Store.AllowNegativeStock {
 		return nil
 	}
 	return checkStockLevels(uncountedLines, levels)

@@ -24,11 +24,12 @@ func ListCustomerSales(db *gorm.DB, actor authz.Actor, params api.ListCustomerSa
 	if err != nil {
 		return api.CustomerSalesList{}, err
 	}
-	orderTotals := period.selectLines(db).
-		Select("order_id, bool_or(qty > 0) AS is_sold, sum(qty) AS qty, sum(amount) AS amount").Group("order_id")
+	// A subquery and not a join, which PostgreSQL would answer by reading every order.
+	orderTotals := period.selectLines(db).Group("order_id").Select(`
+		(SELECT customer_id FROM sales_orders WHERE id = order_id), bool_or(qty > 0) AS is_sold, sum(qty) AS qty, sum(amount) AS amount`)
 	customerTotals := db.Raw(`
 		SELECT customer_id, count(*) FILTER (WHERE is_sold) AS order_count, sum(qty) AS units_sold, sum(amount) AS net_sales
-		FROM (?) AS order_totals JOIN sales_orders ON sales_orders.id = order_id GROUP BY customer_id`, orderTotals)
+		FROM (?) AS order_totals GROUP BY customer_id`, orderTotals)
 	query := db.Table("(?) AS totals", customerTotals).Select("totals.*, customers.name").
 		Joins("LEFT JOIN customers ON customers.id = customer_id")
 	items, nextCursor, err := database.ListPage(query, customerSalesOrder, params.Limit, params.Cursor)
