@@ -71,6 +71,11 @@ export const CatalogStore = createCachedCollection('CatalogStore', {
     return match ?? (equivalent && findBarcodeMatch(self.products, equivalent));
   },
 
+  /** Normalizes every product's text ahead of the first keystroke, while the keyboard opens. */
+  prepareSearch() {
+    self.products.forEach(product => getSearchText(product));
+  },
+
   /** Matches `query` against part of a code or name, or a whole barcode. */
   searchProducts({ query = '', category = null }) {
     const searchText = normalizeSearchText(query);

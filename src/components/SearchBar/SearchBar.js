@@ -15,6 +15,7 @@ export function SearchBar({
   onChangeText,
   placeholder,
   onSubmit,
+  onFocus,
   autoFocus,
   flex,
   style,
@@ -36,6 +37,7 @@ export function SearchBar({
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={() => onSubmit?.(value)}
+        onFocus={() => onFocus?.()}
         blurOnSubmit={!onSubmit}
         autoFocus={autoFocus}
         autoCapitalize="none"

@@ -64,6 +64,7 @@ export const ProductBrowser = observer(function ProductBrowser({
       value={query}
       onChangeText={setQuery}
       onSubmit={submitSearch}
+      onFocus={catalog.prepareSearch}
       placeholder={t('searchPlaceholder')}
       testID="product-search"
     />
