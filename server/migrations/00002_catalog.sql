@@ -58,6 +58,7 @@ CREATE TABLE variants (
   reorder_point integer NOT NULL CHECK (reorder_point >= 0),
   archived boolean NOT NULL,
   UNIQUE (product_id, id),
-  -- Deferrable, so that one transaction can swap two barcodes.
-  CONSTRAINT variants_barcode_key UNIQUE (business_id, barcode) DEFERRABLE
+  -- Deferrable, so that one statement can swap two barcodes. Under UNIQUE, writing a barcode would
+  -- lock the row against foreign key checks, and so could deadlock with a sale.
+  CONSTRAINT variants_barcode_key EXCLUDE (business_id WITH =, barcode WITH =) DEFERRABLE
 );

@@ -16,7 +16,7 @@ CREATE TABLE purchase_orders (
   id uuid PRIMARY KEY,
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
   store_id uuid NOT NULL REFERENCES stores ON DELETE CASCADE,
-  supplier_id uuid NOT NULL CONSTRAINT purchase_orders_supplier_fkey REFERENCES suppliers,
+  supplier_id uuid NOT NULL REFERENCES suppliers,
   number text NOT NULL,
   status text NOT NULL CHECK (status IN ('draft', 'ordered', 'partial', 'received', 'cancelled')),
   note text NOT NULL,
@@ -50,7 +50,7 @@ CREATE INDEX ON purchase_lines (product_id, variant_id);
 CREATE TABLE supplier_entries (
   id uuid PRIMARY KEY,
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
-  supplier_id uuid NOT NULL CONSTRAINT supplier_entries_supplier_fkey REFERENCES suppliers,
+  supplier_id uuid NOT NULL REFERENCES suppliers,
   store_id uuid NOT NULL REFERENCES stores ON DELETE CASCADE,
   kind text NOT NULL CHECK (kind IN ('receipt', 'return', 'payment')),
   -- Positive raises the debt to the supplier.

@@ -1,6 +1,8 @@
 package test
 
 import (
+	"strconv"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
@@ -30,6 +32,12 @@ func createStockedProduct(shop *apitest.Shop, qty int, fields apitest.JSON) api.
 		adjustStock(shop, shop.Store.ID, variant.ID, qty)
 	}
 	return product
+}
+
+// createProductWithVariants numbers its colours and sizes from 0.
+func createProductWithVariants(shop *apitest.Shop, colorCount, sizeCount int) api.Product {
+	shop.T.Helper()
+	return createProduct(shop, apitest.JSON{"colors": lo.Times(colorCount, strconv.Itoa), "sizes": lo.Times(sizeCount, strconv.Itoa)})
 }
 
 func getProduct(shop *apitest.Shop, productID uuid.UUID) api.Product {

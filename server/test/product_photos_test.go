@@ -5,12 +5,14 @@ import (
 	"image"
 	"image/png"
 	"net/http"
+	"os"
 	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/test/apitest"
@@ -107,4 +109,15 @@ func TestDeletingAProductDeletesItsPhotos(t *testing.T) {
 	shop.Delete(getProductPath(createProductWithPhotos(shop, 2))).RequireStatus(http.StatusOK)
 
 	assert.Zero(t, countStoredPhotos(shop))
+}
+
+func TestPhotoDirectoryErrorIsNotReportedAsADatabaseOutage(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	require.NoError(t, os.Remove(shop.Server.Config.PhotoDirectory))
+	require.NoError(t, os.WriteFile(shop.Server.Config.PhotoDirectory, nil, 0o600))
+
+	response := uploadPhoto(shop, createProduct(shop, nil), uuid.New())
+
+	response.RequireError(http.StatusInternalServerError, api.ErrorCodeInternalError)
 }

@@ -24,7 +24,8 @@ func DeleteProduct(db *gorm.DB, storage photo.Storage, actor authz.Actor, produc
 		if product, err = lockProduct(tx, actor, productID); err != nil {
 			return err
 		}
-		if isDeleted, err = deleteUnlessReferenced(tx, &model.Product{}, database.UUIDArray{productID}); err != nil {
+		moves := tx.Table("stock_moves").Where("product_id = ?", productID)
+		if isDeleted, err = deleteUnlessReferenced(tx, &model.Product{}, database.UUIDArray{productID}, moves); err != nil {
 			return err
 		}
 		if isDeleted {
@@ -50,4 +51,20 @@ func recordProductDeletion(tx *gorm.DB, actor authz.Actor, product model.Product
 		Action: auditActionProductDeleted, RefType: api.DocumentTypeProduct, RefID: product.ID,
 		Details: map[string]any{"product_code": product.Code, "product_name": product.Name},
 	})
+}
+
+// deleteUnlessReferenced deletes all rows with ids or none. moves selects their stock moves.
+func deleteUnlessReferenced(tx *gorm.DB, rowType any, ids database.UUIDArray, moves *gorm.DB) (bool, error) {
+	// A DELETE locks variants before their stock levels, which is the opposite of a sale's order.
+	// It is therefore not attempted on anything that is being traded.
+	var hasMoves bool
+	if err := tx.Raw("SELECT EXISTS (?)", moves.Select("1")).Scan(&hasMoves).Error; err != nil || hasMoves {
+		return false, err
+	}
+	// The foreign keys also cover document lines and a concurrent first move.
+	err := tx.Transaction(func(savepoint *gorm.DB) error { return savepoint.Where("id = ANY(?)", ids).Delete(rowType).Error })
+	if database.IsForeignKeyViolation(err) {
+		return false, nil
+	}
+	return err == nil, err
 }

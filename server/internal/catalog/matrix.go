@@ -1,11 +1,9 @@
 package catalog
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
@@ -15,8 +13,6 @@ import (
 	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/productrule"
 )
-
-const foreignKeyViolationCode = "23503"
 
 // variantMatrix is a product's variants after an edit of its colours and sizes.
 type variantMatrix struct {
@@ -84,7 +80,8 @@ func removeVariants(tx *gorm.DB, product model.Product, variants []model.Variant
 			WithDetails(api.ErrorDetail{Field: &field, LineID: &variant.ID})
 	}
 
-	isDeleted, err := deleteUnlessReferenced(tx, &model.Variant{}, variantIDs)
+	moves := tx.Table("stock_moves").Where("product_id = ? AND variant_id = ANY(?)", product.ID, variantIDs)
+	isDeleted, err := deleteUnlessReferenced(tx, &model.Variant{}, variantIDs, moves)
 	if err != nil || isDeleted {
 		return nil, err
 	}
@@ -92,19 +89,4 @@ func removeVariants(tx *gorm.DB, product model.Product, variants []model.Variant
 		variant.Archived = true
 		return variant
 	}), nil
-}
-
-// deleteUnlessReferenced deletes all rows with ids or none. The foreign keys of stock moves and
-// document lines decide, so a concurrent first sale cannot be missed.
-func deleteUnlessReferenced(tx *gorm.DB, rowType any, ids database.UUIDArray) (bool, error) {
-	err := tx.Transaction(func(savepoint *gorm.DB) error {
-		if err := savepoint.Exec("SET CONSTRAINTS ALL IMMEDIATE").Error; err != nil {
-			return err
-		}
-		return savepoint.Where("id = ANY(?)", ids).Delete(rowType).Error
-	})
-	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError && postgresError.Code == foreignKeyViolationCode {
-		return false, nil
-	}
-	return err == nil, err
 }

@@ -30,6 +30,9 @@ func IsConstraintViolation(err error, constraintName string) bool {
 	return isPostgresError && postgresError.ConstraintName == constraintName
 }
 
+// IsForeignKeyViolation reports whether err refers to a missing row, or deletes a referenced one.
+func IsForeignKeyViolation(err error) bool { return getSQLState(err) == "23503" }
+
 // ToRefusal returns the refusal for a database error that is not a defect of ours, or nil.
 func ToRefusal(err error) *apperror.Error {
 	if isUnreachable(err) {
@@ -38,7 +41,7 @@ func ToRefusal(err error) *apperror.Error {
 	switch state := getSQLState(err); {
 	case strings.HasPrefix(state, "22"): // data_exception, such as a sum that overflows its column
 		return apperror.New(api.ErrorCodeInvalidRequest, "a value is malformed or out of range (SQLSTATE %s)", state)
-	case state == "23503": // foreign_key_violation: a concurrent request deleted the referenced row
+	case IsForeignKeyViolation(err): // A concurrent request deleted the referenced row
 		return apperror.New(api.ErrorCodeNotFound, "a referenced record no longer exists")
 	default:
 		return nil
@@ -54,7 +57,8 @@ func getSQLState(err error) string {
 
 func isUnreachable(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	_, isNetworkError := errors.AsType[net.Error](err)
+	// Not net.Error, which the errno of a failed file operation also implements.
+	_, isNetworkError := errors.AsType[*net.OpError](err)
 	// Class 08 is connection_exception; 57P covers shutdown and start-up.
 	state := getSQLState(err)
 	return isConnectError || isNetworkError ||

@@ -102,9 +102,7 @@ func DeleteSupplier(db *gorm.DB, actor authz.Actor, supplierID uuid.UUID) error 
 		return err
 	}
 	deletion := db.Where("id = ? AND opening_balance = 0", supplierID).Delete(&model.Supplier{})
-	hasHistory := database.IsConstraintViolation(deletion.Error, "purchase_orders_supplier_fkey") ||
-		database.IsConstraintViolation(deletion.Error, "supplier_entries_supplier_fkey")
-	if hasHistory || deletion.Error == nil && deletion.RowsAffected == 0 {
+	if database.IsForeignKeyViolation(deletion.Error) || deletion.Error == nil && deletion.RowsAffected == 0 {
 		return apperror.InvalidState("supplier %s has purchase orders, payments or an opening balance", supplierID)
 	}
 	return deletion.Error
