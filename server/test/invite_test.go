@@ -138,3 +138,31 @@ func TestListedInviteHasNoCode(t *testing.T) {
 	listed[0].ExpiresAt = listed[0].ExpiresAt.UTC()
 	assert.Equal(t, invite, listed[0])
 }
+
+func TestDeactivationRevokesTheMembersPendingInvite(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	clerk := addClerk(shop)
+	deactivateMember(shop, clerk.Member)
+	invite := inviteClerk(shop, shop.Client, clerk.User.LoginIdentifier)
+	updateMember(shop.Client, clerk.Member, apitest.JSON{"active": true}).RequireStatus(http.StatusOK)
+	deactivateMember(shop, clerk.Member)
+
+	response := clerk.Post("/invites/accept", apitest.JSON{"invite_code": invite.InviteCode})
+
+	requireRefusedField(t, response, "invite_code")
+}
+
+func TestInviteWithoutCountryCodeCannotReactivateSomeoneWithMoreAccess(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	inviter, formerManager := addClerk(shop, api.PermissionManageStaff), addManagerWithout(shop)
+	deactivateMember(shop, formerManager.Member)
+
+	response := inviter.Post("/staff/invite", apitest.JSON{
+		"login_identifier": strings.TrimPrefix(formerManager.User.LoginIdentifier, "+86"),
+		"role":             api.RoleClerk, "store_ids": []uuid.UUID{shop.Store.ID},
+	})
+
+	response.RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+}

@@ -67,17 +67,24 @@ func CreateInvite(db *gorm.DB, outbox mail.Outbox, actor authz.Actor, request ap
 }
 
 // checkCanInvite refuses an active member, and a former member whom actor may not reactivate.
+// It compares identifiers as acceptance does, so another form of a phone number is no way around it.
 func checkCanInvite(tx *gorm.DB, actor authz.Actor, identifier LoginIdentifier) error {
 	var rows []staffRow
-	err := selectStaff(tx, actor).Where("login_identifier IN (?, ?)", identifier.Value, identifier.typedDigits).Find(&rows).Error
-	switch {
-	case err != nil || len(rows) == 0:
-		return err
-	case rows[0].Active:
-		return apperror.New(api.ErrorCodeDuplicateKey, "login_identifier is already a member").WithField("login_identifier")
-	default:
-		return checkCanEdit(actor, rows[0].Member)
+	if err := selectStaff(tx, actor).Find(&rows).Error; err != nil {
+		return fmt.Errorf("list staff: %w", err)
 	}
+	for _, row := range rows {
+		if !isSameLoginIdentifier(row.LoginIdentifier, identifier.Value) {
+			continue
+		}
+		if row.Active {
+			return apperror.New(api.ErrorCodeDuplicateKey, "login_identifier is already a member").WithField("login_identifier")
+		}
+		if err := checkCanEdit(actor, row.Member); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func replaceInvite(tx *gorm.DB, actor authz.Actor, invite model.Invite) error {
@@ -128,6 +135,18 @@ func deleteInvite(tx *gorm.DB, actor authz.Actor, invite model.Invite) error {
 		return err
 	}
 	return tx.Delete(&invite).Error
+}
+
+// deleteMemberInvites deletes every invite to the member's business that the member could accept.
+func deleteMemberInvites(tx *gorm.DB, member staffRow) error {
+	var invites []model.Invite
+	if err := tx.Where("business_id = ?", member.BusinessID).Find(&invites).Error; err != nil {
+		return fmt.Errorf("list invites: %w", err)
+	}
+	inviteIDs := lo.FilterMap(invites, func(invite model.Invite, _ int) (uuid.UUID, bool) {
+		return invite.ID, isSameLoginIdentifier(invite.LoginIdentifier, member.LoginIdentifier)
+	})
+	return tx.Where("id = ANY(?)", database.UUIDArray(inviteIDs)).Delete(&model.Invite{}).Error
 }
 
 func recordInviteAction(tx *gorm.DB, actor authz.Actor, action string, invite model.Invite) error {

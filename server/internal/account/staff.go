@@ -63,8 +63,7 @@ func UpdateStaffMember(db *gorm.DB, actor authz.Actor, memberID uuid.UUID, reque
 			return toMemberWriteError(err)
 		}
 		if row.Active && !member.Active {
-			// A code that the owner issued must not open the account once it has left the business.
-			if err := deleteResetCode(tx, member.UserID); err != nil {
+			if err := revokeMemberCodes(tx, row); err != nil {
 				return err
 			}
 		}
@@ -74,6 +73,15 @@ func UpdateStaffMember(db *gorm.DB, actor authz.Actor, memberID uuid.UUID, reque
 		return api.StaffMember{}, err
 	}
 	return GetStaffMember(db, actor, memberID)
+}
+
+// revokeMemberCodes follows a deactivation. A reset code that the owner issued must no longer open
+// the account, and an earlier invite must not restore the membership.
+func revokeMemberCodes(tx *gorm.DB, member staffRow) error {
+	if err := deleteResetCode(tx, member.UserID); err != nil {
+		return err
+	}
+	return deleteMemberInvites(tx, member)
 }
 
 func applyMemberChanges(member model.Member, request api.UpdateStaffMemberRequest) model.Member {
