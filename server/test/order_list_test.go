@@ -110,3 +110,14 @@ func TestSearchForAProductWithManyLinesStaysWithinTheStore(t *testing.T) {
 
 	assert.Equal(t, []string{"A-1"}, listOrderNumbers(shop.Client, "search=wrap&store="+shop.Store.ID.String()))
 }
+
+// PostgreSQL reads "CET" as a fixed offset, whereas the IANA zone has daylight saving time.
+func TestDayTotalHasTheSameDateAsItsOrders(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewServer(t).NewShop("USD", "CET")
+	sellVariant(shop, createStockedVariant(shop, 1), 1, "10", apitest.JSON{"sold_at": "2026-07-02T00:30:00+02:00"})
+
+	page := apitest.Decode[api.OrderPage](shop.Get("/orders"))
+
+	assert.Equal(t, "2026-07-02", (*page.DayTotals)[0].Date.String())
+}

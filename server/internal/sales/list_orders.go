@@ -1,9 +1,6 @@
 package sales
 
 import (
-	"fmt"
-	"time"
-
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 	"github.com/samber/lo"
@@ -13,7 +10,6 @@ import (
 	"sizerun.app/server/internal/authz"
 	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/model"
-	"sizerun.app/server/internal/money"
 	"sizerun.app/server/internal/text"
 )
 
@@ -112,33 +108,6 @@ func matchStoresAndDates(db *gorm.DB, stores []authz.Store, startDate, endDate *
 		condition = condition.Or(storeCondition)
 	}
 	return condition
-}
-
-// sumOrdersByDate totals the whole of each date that page touches, leaving out voided orders.
-func sumOrdersByDate(db, matchingOrders *gorm.DB, stores []authz.Store, page []api.OrderSummary) ([]api.OrderDayTotal, error) {
-	if len(page) == 0 {
-		return []api.OrderDayTotal{}, nil
-	}
-	dates := lo.Map(page, func(order api.OrderSummary, _ int) time.Time { return order.SoldDate.Time })
-	startDate, endDate := types.Date{Time: lo.Earliest(dates...)}, types.Date{Time: lo.Latest(dates...)}
-
-	type dayTotalRow struct {
-		Date       time.Time
-		OrderCount int
-		Total      money.Amount
-	}
-	var rows []dayTotalRow
-	err := matchingOrders.
-		Select(`CAST(sold_at AT TIME ZONE (SELECT timezone FROM stores WHERE stores.id = store_id) AS date) AS date,
-			count(*) AS order_count, sum(total) AS total`).
-		Where(matchStoresAndDates(db, stores, &startDate, &endDate)).Where("voided_at IS NULL").
-		Group("date").Order("date DESC").Find(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("sum orders by date: %w", err)
-	}
-	return lo.Map(rows, func(row dayTotalRow, _ int) api.OrderDayTotal {
-		return api.OrderDayTotal{Date: types.Date{Time: row.Date}, OrderCount: row.OrderCount, Total: row.Total}
-	}), nil
 }
 
 func toAPIOrderSummary(store authz.Store, order orderRow) api.OrderSummary {
