@@ -213,3 +213,21 @@ func TestLastPriceSkipsVoidedOrders(t *testing.T) {
 	require.Len(t, prices, 1)
 	assert.Equal(t, "46.00", prices[0].UnitPrice.String())
 }
+
+func TestOrderTakesTheSameStatementCountFor3And1000Lines(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	shop.Patch("/stores/"+shop.Store.ID.String(), apitest.JSON{"allow_negative_stock": true}).RequireStatus(http.StatusOK)
+	product, customer := createProductWithVariants(shop, 40, 25), createCustomer(shop)
+	countOrderStatements := func(lineCount int) int {
+		lines := lo.Map(product.Variants[:lineCount], func(variant api.Variant, _ int) api.OrderLineRequest {
+			return buildOrderLine(variant.ID, 1, "45")
+		})
+		return shop.Server.CountStatements(func() { createOrder(shop, lines, withCustomer(customer.ID, "100")) })
+	}
+
+	smallOrderCount, largeOrderCount := countOrderStatements(3), countOrderStatements(1000)
+
+	assert.Positive(t, smallOrderCount)
+	assert.Equal(t, smallOrderCount, largeOrderCount)
+}

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"sizerun.app/server/internal/authz"
+	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/money"
 )
@@ -43,7 +44,7 @@ func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) 
 	}
 	var rows []actorRow
 	err = db.Raw(`
-		SELECT sessions.user_id, COALESCE(NULLIF(users.name, ''), users.login_identifier) AS user_name,
+		SELECT sessions.user_id, `+database.UserNameSQL+` AS user_name,
 			members.id AS member_id, members.business_id, role, store_ids, permissions,
 			last_synced_at, currency, currency_decimal_count, stores.id AS store_id, stores.name AS store_name,
 			order_prefix, timezone, allow_negative_stock, stores.active AS store_active
@@ -52,7 +53,7 @@ func Authenticate(db *gorm.DB, signer TokenSigner, token string, now time.Time) 
 		LEFT JOIN members ON members.user_id = sessions.user_id AND members.active
 		LEFT JOIN businesses ON businesses.id = members.business_id
 		LEFT JOIN stores ON stores.business_id = members.business_id
-		WHERE sessions.id = ? ORDER BY stores.id`, sessionID).Scan(&rows).Error
+		WHERE sessions.id = ? ORDER BY stores.id`, sessionID).Find(&rows).Error
 	if err != nil {
 		return authz.Actor{}, fmt.Errorf("load session: %w", err)
 	}

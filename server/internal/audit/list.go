@@ -65,7 +65,7 @@ func filterEntries(db *gorm.DB, actor authz.Actor, params api.ListAuditEntriesPa
 
 func loadMemberNames(db *gorm.DB, actor authz.Actor) (map[uuid.UUID]string, error) {
 	var members []api.MemberName
-	err := db.Raw(`SELECT members.id, COALESCE(NULLIF(users.name, ''), users.login_identifier) AS name
+	err := db.Raw(`SELECT members.id, `+database.UserNameSQL+` AS name
 		FROM members JOIN users ON users.id = members.user_id WHERE members.business_id = ?`, actor.BusinessID).Scan(&members).Error
 	return lo.SliceToMap(members, func(member api.MemberName) (uuid.UUID, string) { return member.ID, member.Name }), err
 }

@@ -84,8 +84,7 @@ func recordDayClose(tx *gorm.DB, actor authz.Actor, dayClose model.DayClose) err
 }
 
 func selectDayCloses(db *gorm.DB) *gorm.DB {
-	return db.Table("day_closes").Select("day_closes.*, users.name AS created_by_name").
-		Joins("JOIN members ON members.id = day_closes.created_by JOIN users ON users.id = members.user_id")
+	return db.Table("day_closes").Select("*", database.SelectMemberName("created_by", "created_by_name"))
 }
 
 func toDayCloseResponse(row dayCloseRow) api.DayClose {

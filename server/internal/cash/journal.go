@@ -72,11 +72,9 @@ func ListEntries(db *gorm.DB, actor authz.Actor, params api.ListCashEntriesParam
 func loadLabelledEntries(db *gorm.DB, actor authz.Actor, entryIDs database.UUIDArray) ([]api.CashEntry, error) {
 	var rows []entryRow
 	err := db.Raw(`
-		SELECT entry.*, users.name AS created_by_name, sales_orders.number AS order_number,
+		SELECT entry.*, `+database.SelectMemberName("entry.created_by", "created_by_name")+`, sales_orders.number AS order_number,
 			coalesce(customers.name, suppliers.name) AS counterparty_name, expenses.category AS expense_category
 		FROM cash_entries AS entry
-		JOIN members ON members.id = entry.created_by
-		JOIN users ON users.id = members.user_id
 		LEFT JOIN payments ON entry.ref_type = 'payment' AND payments.id = entry.ref_id
 		LEFT JOIN sales_orders
 			ON sales_orders.id = CASE WHEN entry.ref_type = 'order' THEN entry.ref_id ELSE payments.order_id END

@@ -50,7 +50,7 @@ const historyLabelsSQL = `
 	SELECT transfers.id, number, name FROM transfers JOIN stores ON stores.id IN (from_store, to_store)
 	WHERE transfers.id = ANY(@document_ids) AND stores.id <> @store_id
 	UNION ALL
-	SELECT members.id, NULL, name FROM members JOIN users ON users.id = user_id
+	SELECT members.id, NULL, ` + database.UserNameSQL + ` FROM members JOIN users ON users.id = user_id
 	WHERE members.id = ANY(@member_ids)`
 
 // ListStockHistory returns a page of a product's moves in a store, summed by document.

@@ -41,9 +41,8 @@ var purchaseKeyset = database.Keyset[purchaseRow]{
 // selectPurchases values a received order by what arrived, because it may have been closed short.
 func selectPurchases(db *gorm.DB, actor authz.Actor) *gorm.DB {
 	return db.Table("purchase_orders AS purchase").
-		Select("purchase.*, totals.*, suppliers.name AS supplier_name, users.name AS created_by_name").
+		Select("purchase.*, totals.*, suppliers.name AS supplier_name", database.SelectMemberName("purchase.created_by", "created_by_name")).
 		Joins("JOIN suppliers ON suppliers.id = purchase.supplier_id").
-		Joins("JOIN members ON members.id = purchase.created_by JOIN users ON users.id = members.user_id").
 		Joins(`CROSS JOIN LATERAL (
 			SELECT sum(qty_ordered) AS qty_ordered, sum(qty_received) AS qty_received, sum(qty_returned) AS qty_returned,
 				sum(unit_cost * CASE purchase.status WHEN 'received' THEN qty_received ELSE qty_ordered END) AS total,

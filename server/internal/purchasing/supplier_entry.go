@@ -24,9 +24,8 @@ var supplierEntryKeyset = database.Keyset[supplierEntryRow]{
 
 func selectSupplierEntries(db *gorm.DB) *gorm.DB {
 	return db.Table("supplier_entries AS entry").
-		Select("entry.*, purchase_orders.number AS purchase_number, users.name AS created_by_name").
-		Joins("LEFT JOIN purchase_orders ON purchase_orders.id = entry.po_id").
-		Joins("JOIN members ON members.id = entry.created_by JOIN users ON users.id = members.user_id")
+		Select("entry.*, purchase_orders.number AS purchase_number", database.SelectMemberName("entry.created_by", "created_by_name")).
+		Joins("LEFT JOIN purchase_orders ON purchase_orders.id = entry.po_id")
 }
 
 // ListSupplierEntries returns a page of a supplier's history in the stores that the member may access.

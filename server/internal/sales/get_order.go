@@ -66,7 +66,7 @@ func GetOrder(db *gorm.DB, actor authz.Actor, orderID uuid.UUID) (api.Order, err
 		if details.Payments, err = loadOrderPayments(tx, orderID); err != nil {
 			return err
 		}
-		return tx.Table("order_returns").Select("*", selectMemberName("order_returns.created_by", "created_by_name")).
+		return tx.Table("order_returns").Select("*", database.SelectMemberName("order_returns.created_by", "created_by_name")).
 			Where("order_id = ?", orderID).Order("occurred_at, id").Find(&details.Returns).Error
 	})
 	if err != nil {
@@ -80,17 +80,11 @@ func readSnapshot(db *gorm.DB, read func(tx *gorm.DB) error) error {
 	return db.Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
-// selectMemberName returns the select expression for the name of the member in memberIDColumn.
-func selectMemberName(memberIDColumn, alias string) string {
-	return `coalesce((SELECT users.name FROM members JOIN users ON users.id = members.user_id
-		WHERE members.id = ` + memberIDColumn + `), '') AS ` + alias
-}
-
 // loadOrder returns an order and its store: 404 if it is not the business's, 403 without access.
 func loadOrder(tx *gorm.DB, actor authz.Actor, orderID uuid.UUID) (orderRow, authz.Store, error) {
 	query := tx.Table("sales_orders").
 		Select("sales_orders.*", "customers.name AS customer_name", "customers.balance AS customer_balance",
-			selectMemberName("clerk_id", "clerk_name"), selectMemberName("voided_by", "voided_by_name")).
+			database.SelectMemberName("clerk_id", "clerk_name"), database.SelectMemberName("voided_by", "voided_by_name")).
 		Joins("LEFT JOIN customers ON customers.id = customer_id").
 		Where("sales_orders.id = ? AND sales_orders.business_id = ?", orderID, actor.BusinessID)
 	order, err := database.TakeRow[orderRow](query, "order", orderID)
@@ -144,7 +138,7 @@ func loadLines(tx *gorm.DB, orderID uuid.UUID) ([]lineRow, error) {
 func loadOrderPayments(tx *gorm.DB, orderID uuid.UUID) ([]orderPaymentRow, error) {
 	var payments []orderPaymentRow
 	err := tx.Raw(`
-		SELECT payments.*, allocated_amount, `+selectMemberName("payments.created_by", "created_by_name")+`
+		SELECT payments.*, allocated_amount, `+database.SelectMemberName("payments.created_by", "created_by_name")+`
 		FROM (SELECT payment_id, sum(amount) AS allocated_amount FROM payment_allocations
 			WHERE order_id = ? AND amount > 0 GROUP BY payment_id) AS allocation
 		JOIN payments ON payments.id = payment_id

@@ -66,7 +66,7 @@ const selectCustomerNameSQL = "(SELECT name FROM customers WHERE customers.id = 
 
 func selectPayments(db *gorm.DB, actor authz.Actor) *gorm.DB {
 	return db.Table("payments").
-		Select("*", selectCustomerNameSQL, selectMemberName("payments.created_by", "created_by_name"),
+		Select("*", selectCustomerNameSQL, database.SelectMemberName("payments.created_by", "created_by_name"),
 			"(SELECT number FROM sales_orders WHERE sales_orders.id = order_id) AS order_number").
 		Where("business_id = ?", actor.BusinessID)
 }

@@ -27,10 +27,8 @@ var stocktakeKeyset = database.Keyset[stocktakeRow]{
 }
 
 func selectStocktakes(db *gorm.DB) *gorm.DB {
-	const selectMemberName = "SELECT name FROM members JOIN users ON users.id = user_id"
-	return db.Table("stocktakes").Select(`stocktakes.*,
-		(` + selectMemberName + ` WHERE members.id = started_by) AS started_by_name,
-		(` + selectMemberName + ` WHERE members.id = closed_by) AS closed_by_name`)
+	return db.Table("stocktakes").Select("stocktakes.*",
+		database.SelectMemberName("started_by", "started_by_name"), database.SelectMemberName("closed_by", "closed_by_name"))
 }
 
 func toStocktakeResponse(row stocktakeRow, _ int) api.Stocktake {

@@ -39,15 +39,14 @@ var transferKeyset = database.Keyset[transferRow]{
 }
 
 func selectTransfers(db *gorm.DB, actor authz.Actor) *gorm.DB {
-	const selectMemberName = "SELECT name FROM members JOIN users ON users.id = user_id"
-	return db.Table("transfers").Where("business_id = ?", actor.BusinessID).Select(`transfers.*,
-		(SELECT name FROM stores WHERE id = from_store) AS from_store_name,
-		(SELECT name FROM stores WHERE id = to_store) AS to_store_name,
-		(` + selectMemberName + ` WHERE members.id = transfers.created_by) AS created_by_name,
-		(` + selectMemberName + ` WHERE members.id = sent_by) AS sent_by_name,
-		(` + selectMemberName + ` WHERE members.id = received_by) AS received_by_name,
-		(SELECT sum(qty) FROM transfer_lines WHERE transfer_id = transfers.id) AS qty,
-		(SELECT coalesce(sum(qty - qty_received), 0) FROM transfer_lines WHERE transfer_id = transfers.id) AS shortage`)
+	return db.Table("transfers").Where("business_id = ?", actor.BusinessID).Select("transfers.*",
+		"(SELECT name FROM stores WHERE id = from_store) AS from_store_name",
+		"(SELECT name FROM stores WHERE id = to_store) AS to_store_name",
+		database.SelectMemberName("transfers.created_by", "created_by_name"),
+		database.SelectMemberName("sent_by", "sent_by_name"),
+		database.SelectMemberName("received_by", "received_by_name"),
+		"(SELECT sum(qty) FROM transfer_lines WHERE transfer_id = transfers.id) AS qty",
+		"(SELECT coalesce(sum(qty - qty_received), 0) FROM transfer_lines WHERE transfer_id = transfers.id) AS shortage")
 }
 
 // getStoreIDs returns storeID, or every accessible store when it is nil.

@@ -8,6 +8,8 @@ import (
 
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
 
 	"sizerun.app/server/internal/config"
 	"sizerun.app/server/internal/httpapi"
@@ -24,6 +26,7 @@ type Server struct {
 	t       *testing.T
 	// clockMicroseconds advances by one on each reading, so that requests have distinct times.
 	clockMicroseconds atomic.Int64
+	statements        statementCounter
 }
 
 // NewServer returns a server on DB. Each option may change its configuration.
@@ -44,7 +47,9 @@ func NewServer(t *testing.T, options ...func(*config.Config)) *Server {
 	server.Redis, err = server.Config.OpenRedis()
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, server.Redis.Close()) })
-	apiServer := httpapi.NewServer(server.Config, DB, server.Redis, server.Now)
+	server.statements.Interface = logger.Discard
+	db := DB.Session(&gorm.Session{Logger: &server.statements})
+	apiServer := httpapi.NewServer(server.Config, db, server.Redis, server.Now)
 	go apiServer.Broker.Run(t.Context())
 
 	server.Handler, err = httpapi.NewRouter(apiServer)

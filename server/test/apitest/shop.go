@@ -42,13 +42,19 @@ func NewShop(t *testing.T) *Shop {
 func (s *Server) NewShop(currency, timezone string) *Shop {
 	s.t.Helper()
 	client, owner := s.SignUp()
-	created := Decode[api.CreatedBusiness](client.Post("/businesses", JSON{
+	return client.CreateShop(owner, currency, timezone)
+}
+
+// CreateShop is NewShop for owner, the user who is signed in on c.
+func (c *Client) CreateShop(owner api.User, currency, timezone string) *Shop {
+	c.T.Helper()
+	created := Decode[api.CreatedBusiness](c.Post("/businesses", JSON{
 		"name": "Juniper Apparel", "store_name": "Stall A", "currency": currency, "timezone": timezone,
 	}))
-	s.t.Cleanup(func() {
+	c.T.Cleanup(func() {
 		differences, err := ledger.Verify(DB, created.Business.ID)
-		require.NoError(s.t, err)
-		assert.Empty(s.t, differences)
+		require.NoError(c.T, err)
+		assert.Empty(c.T, differences)
 	})
-	return &Shop{Client: client, Owner: owner, Member: created.Member, Business: created.Business, Store: created.Store}
+	return &Shop{Client: c, Owner: owner, Member: created.Member, Business: created.Business, Store: created.Store}
 }
