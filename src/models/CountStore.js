@@ -1,4 +1,4 @@
-import { isEmpty, noop, omit, orderBy } from 'lodash';
+import { isEmpty, noop, omit, orderBy, sumBy } from 'lodash';
 import { getRoot, types } from 'mobx-state-tree';
 
 import { getStocktake } from '../services/api/stocktakes';
@@ -30,6 +30,12 @@ export const CountStore = types
           countsByKey.set(key, new StocktakeCounts(root, stocktake));
         }
         return countsByKey.get(key);
+      },
+
+      /** The number of counts, over all stocktakes, that wait on the device for their upload. */
+      get pendingCount() {
+        const stocktakes = getRoot(self).session.member ? Object.values(self.stocktakesById) : [];
+        return sumBy(stocktakes, stocktake => self.getCounts(stocktake).pendingCounts.length);
       },
     };
   })

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildOrderRequest, buildProduct } from '../../testing/builders';
+import { buildOrderRequest, buildProduct, createTestId } from '../../testing/builders';
 import { errorResponse } from '../../testing/fakeServer';
 import { renderScreen } from '../../testing/renderScreen';
+import { buildStocktake } from '../../testing/stocktakeBuilders';
 import { AccountScreen } from './AccountScreen';
 
 test('warns about waiting sales before signing out', async () => {
@@ -16,6 +17,23 @@ test('warns about waiting sales before signing out', async () => {
   fireEvent.press(screen.getByText('Sign out'));
 
   expect(await screen.findByText(/1 entry has not reached the server/)).toBeOnTheScreen();
+});
+
+test('warns about stocktake counts that are not uploaded before signing out', async () => {
+  const stocktake = buildStocktake();
+  await renderScreen(AccountScreen, {
+    isOnline: false,
+    async prepare({ stores }) {
+      await stores.counts.trackStocktake(stocktake);
+      const counts = stores.counts.getCounts(stocktake);
+      counts.record({ [createTestId()]: 4 });
+      await counts.synchronize();
+    },
+  });
+
+  fireEvent.press(screen.getByText('Sign out'));
+
+  expect(await screen.findByText(/1 stocktake count has not been uploaded/)).toBeOnTheScreen();
 });
 
 test('stays signed in after a wrong current password', async () => {

@@ -8,7 +8,7 @@ import { useStores } from '../../context/StoresContext';
 /** Signs out once the dialog has closed, because signing out unmounts it. */
 export const SignOutDialog = observer(function SignOutDialog({ isVisible, onClose }) {
   const { t } = useTranslation('account');
-  const { session, queue } = useStores();
+  const { session, queue, counts } = useStores();
   const isConfirmedRef = useRef(false);
 
   const confirm = () => {
@@ -31,6 +31,12 @@ export const SignOutDialog = observer(function SignOutDialog({ isVisible, onClos
         <Banner
           tone="warning"
           message={t('signOut.queueWarning', { count: queue.ownEntryCount })}
+        />
+      ) : null}
+      {counts.pendingCount > 0 ? (
+        <Banner
+          tone="warning"
+          message={t('signOut.countWarning', { count: counts.pendingCount })}
         />
       ) : null}
     </ConfirmDialog>

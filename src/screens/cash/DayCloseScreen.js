@@ -140,6 +140,7 @@ export const DayCloseScreen = observer(function DayCloseScreen() {
                 expectedCash={expectedCash}
                 isDisabled={isRequestFrozen}
               />
+              <Banner icon="sync" message={t('dayClose.syncFirst')} />
             </>
           }
           renderItem={({ item }) => <DayCloseRow dayClose={item} />}
