@@ -1,42 +1,43 @@
+import { noop } from 'lodash';
 import { flow, getRoot, getSnapshot, types } from 'mobx-state-tree';
 
 import { MAX_LINE_COUNT } from '../constants/limits';
 import { ApiError } from '../services/api/ApiError';
 import { getFailingLines } from '../utils/errors';
-import { createUuid } from '../utils/ids';
 import { isPositiveAmount } from '../utils/money';
+import { buildSale } from './buildSale';
 import { Cart } from './Cart';
 import { buildCartFromOrder, buildCartFromQueueEntry } from './cartSnapshots';
 
 export const CART_VERSION = 1;
-
-function buildOrderRequest(cart, storeId) {
-  return {
-    client_uuid: cart.correctedUuid ?? cart.clientUuid,
-    store_id: storeId,
-    customer_id: cart.customer?.id,
-    tier: cart.tier,
-    lines: cart.lines.map(line => ({ id: createUuid(), ...line })),
-    discount: cart.appliedDiscount,
-    payments: cart.settlement.orderPayments.map(({ amount, method }) => ({ amount, method })),
-    note: cart.note.trim(),
-  };
-}
 
 /** The cart being entered, the carts on hold, and saving a cart through the queue. */
 export const CartStore = types
   .model('CartStore', {
     current: types.optional(Cart, {}),
     held: types.array(Cart),
+    /** The result of `buildSale` until all of it is queued. Stored, so that it outlives a kill. */
+    unfinishedSale: types.maybeNull(types.frozen()),
   })
   .volatile(() => ({
-    isSaving: false,
     /** What a refusal said is in stock. It outranks the cache until the cache is next refreshed. */
     reportedStock: { syncedAt: undefined, qtyByVariantId: {} },
   }))
   .views(self => ({
     get clientUuid() {
       return self.current.clientUuid;
+    },
+    get isSaving() {
+      return Boolean(self.unfinishedSale);
+    },
+
+    /** Corrections of sales that are no longer rejected. The server would ignore their changes. */
+    get obsoleteCorrections() {
+      const { queue, session } = getRoot(self);
+      const isObsolete = cart => cart.correctedUuid && !queue.getEntry(cart.correctedUuid)?.error;
+      return session.member && !self.isSaving
+        ? [self.current, ...self.held].filter(isObsolete)
+        : [];
     },
 
     /** Returns how many units of a variant may be sold; Infinity when stock does not limit it. */
@@ -80,10 +81,14 @@ export const CartStore = types
         line.variant_id,
         failingLines[line.id]?.available_qty,
       ]);
+      const { queue, stock } = getRoot(self);
       self.reportedStock = {
-        syncedAt: getRoot(self).stock.syncedAt,
+        syncedAt: stock.syncedAt,
         qtyByVariantId: Object.fromEntries(quantities),
       };
+      if (queue.getEntry(request.client_uuid)?.error) {
+        self.current.correctedUuid = request.client_uuid;
+      }
     }
 
     /** A correction replaces its rejected entry, and keeps that entry's key and time of sale. */
@@ -103,19 +108,32 @@ export const CartStore = types
     }
 
     /** Returns the first error, if any: the order is saved whatever happens to these payments. */
-    async function submitDebtPayments(request, debtPayments) {
+    async function submitDebtPayments(customerId, requests) {
       const outcomes = await Promise.allSettled(
-        debtPayments.map(({ clientUuid, amount, method }) =>
-          getRoot(self).queue.submitDebtPayment(request.customer_id, {
-            client_uuid: clientUuid,
-            store_id: request.store_id,
-            amount,
-            method,
-          }),
-        ),
+        requests.map(request => getRoot(self).queue.submitDebtPayment(customerId, request)),
       );
       return outcomes.find(outcome => outcome.status === 'rejected')?.reason;
     }
+
+    /** Every request of `sale` has its key, so submitting it again records nothing twice. */
+    const submitSale = flow(function* (sale) {
+      const { order, debtPayments } = sale;
+      const cart = self.current;
+      self.unfinishedSale = sale;
+      cart.freezeCustomer(cart.customer);
+      try {
+        const submission = yield submitOrder(order);
+        const debtPaymentError = yield submitDebtPayments(order.customer_id, debtPayments);
+        self.clear();
+        return { ...submission, debtPaymentError };
+      } catch (error) {
+        recordRejection(order, error);
+        cart.freezeCustomer(null);
+        throw error;
+      } finally {
+        self.unfinishedSale = null;
+      }
+    });
 
     /** Makes `snapshot` the current cart. A cart with items is put on hold, never overwritten. */
     function openCart(snapshot) {
@@ -168,24 +186,28 @@ export const CartStore = types
        * settlement, debtPaymentError}`. Throws an ApiError and keeps the cart if the order is
        * rejected or cannot be stored.
        */
-      save: flow(function* () {
-        const cart = self.current;
-        const { settlement } = cart;
-        const request = buildOrderRequest(cart, getRoot(self).session.storeId);
-        self.isSaving = true;
-        cart.freezeCustomer(cart.customer);
-        try {
-          const submission = yield submitOrder(request);
-          const debtPaymentError = yield submitDebtPayments(request, settlement.debtPayments);
+      async save() {
+        const { session } = getRoot(self);
+        const { settlement } = self.current;
+        const sale = buildSale(self.current, session.storeId, session.getServerTime());
+        return { ...(await submitSale(sale)), settlement };
+      },
+
+      /** Completes a save that a kill or the end of the session interrupted. */
+      recoverInterruptedSave() {
+        if (self.unfinishedSale) {
+          // After a rejection the cart stays open, as it does at checkout.
+          submitSale(self.unfinishedSale).catch(noop);
+        } else if (getRoot(self).queue.getEntry(self.clientUuid)) {
+          // The queue's write reached the disk, and the write of `unfinishedSale` did not.
           self.clear();
-          return { ...submission, settlement, debtPaymentError };
-        } catch (error) {
-          recordRejection(request, error);
-          cart.freezeCustomer(null);
-          throw error;
-        } finally {
-          self.isSaving = false;
         }
-      }),
+      },
+
+      discardObsoleteCorrections() {
+        self.obsoleteCorrections.forEach(cart =>
+          cart === self.current ? self.clear() : self.held.remove(cart),
+        );
+      },
     };
   });

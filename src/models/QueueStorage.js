@@ -1,10 +1,13 @@
-import { sortBy } from 'lodash';
+import { chunk, sortBy } from 'lodash';
 import { flow, getEnv, getRoot, types } from 'mobx-state-tree';
 
 import { ApiError } from '../services/api/ApiError';
 import { QUEUE_PREFIX } from '../services/storage/keys';
 import { parseRecord, writeRecord } from '../services/storage/records';
 import { QUEUE_ENTRY_FORMAT } from './queueEntry';
+
+// Each key is a variable of one SQL statement, and Android 11 and older allow 999 of them.
+const READ_BATCH_SIZE = 500;
 
 const toStorageError = cause => new ApiError({ code: 'storage_failed', cause });
 
@@ -43,7 +46,10 @@ export const QueueStorage = types
     return {
       load: flow(function* () {
         const keys = (yield storage.getAllKeys()).filter(key => key.startsWith(QUEUE_PREFIX));
-        const texts = yield storage.getMany(keys);
+        const batches = yield Promise.all(
+          chunk(keys, READ_BATCH_SIZE).map(batch => storage.getMany(batch)),
+        );
+        const texts = Object.assign({}, ...batches);
         const entries = keys.map(key => parseRecord(texts[key], QUEUE_ENTRY_FORMAT));
         self.storedEntries = sortBy(entries.filter(Boolean), 'sequenceNumber');
         self.unreadableCount = keys.length - self.storedEntries.length;

@@ -1,3 +1,4 @@
+import { times } from 'lodash';
 import { when } from 'mobx';
 
 import {
@@ -6,6 +7,7 @@ import {
   buildOrderRequest,
   buildProduct,
   buildStockLevels,
+  buildStore,
   buildSyncPage,
   createTestId,
   STORE_ID,
@@ -184,6 +186,19 @@ describe('sending the queue', () => {
     expect(queue.getResult(second.clientUuid)).toBeDefined();
   });
 
+  test('loads more entries than SQLite takes variables in one statement', async () => {
+    const app = await startApp({ isOnline: false });
+    const { clientUuid } = await app.stores.queue.submitOrder(buildOrderRequest(product));
+    const storedText = app.storage.values.get(`queue:${clientUuid}`);
+    times(1000, createTestId).forEach(id =>
+      app.storage.values.set(`queue:${id}`, storedText.replaceAll(clientUuid, id)),
+    );
+
+    const { stores } = await app.restart({ isOnline: false });
+
+    expect(stores.queue.waitingCount).toBe(1001);
+  });
+
   test('loads the other entries when one is damaged, and keeps its stored text', async () => {
     const app = await startApp({ isOnline: false });
     await app.stores.queue.submitOrder(buildOrderRequest(product));
@@ -297,6 +312,23 @@ describe('cached figures', () => {
 
     await stores.queue.submitOrder(buildOrderRequest(product, { qty: 4 }));
     await stores.refreshCaches();
+
+    expect(getQty(stores)).toBe(6);
+  });
+
+  test('stock counts an accepted sale once after switching stores offline', async () => {
+    const otherStore = buildStore({ id: createTestId() });
+    const { stores, server, deviceAdapters } = await startApp({
+      stores: [buildStore(), otherStore],
+    });
+    server.respond('GET /sync/stock-levels', buildSyncPage(buildStockLevels(product, 6)));
+    await stores.queue.submitOrder(buildOrderRequest(product, { qty: 4 }));
+    await stores.refreshCaches();
+    deviceAdapters.connectivity.setConnected(false);
+
+    stores.session.selectStore(otherStore.id);
+    stores.session.selectStore(STORE_ID);
+    await when(() => stores.stock.isLoaded);
 
     expect(getQty(stores)).toBe(6);
   });

@@ -38,6 +38,8 @@ export function createCachedCollection(
     }))
     .actions(self => {
       let loading = Promise.resolve();
+      // Outlives `close`, since a stored copy still includes those acceptances when it is reopened.
+      const includedCountsByKey = new Map();
 
       function clearItems() {
         self.itemsById = {};
@@ -63,6 +65,7 @@ export function createCachedCollection(
           self.close();
           const { storage } = getEnv(self);
           self.cache = new ChunkedCache({ storage, key, version, isValidItem });
+          self.includedAcceptanceCount = includedCountsByKey.get(key) ?? 0;
           loading = self.loadCache(self.cache);
           return loading;
         },
@@ -71,7 +74,6 @@ export function createCachedCollection(
           clearItems();
           self.cache = null;
           self.error = null;
-          self.includedAcceptanceCount = 0;
         },
 
         loadCache: flow(function* (cache) {
@@ -124,6 +126,7 @@ export function createCachedCollection(
               if (!hasMore) {
                 self.syncedAt = session.getServerTime();
                 self.includedAcceptanceCount = acceptanceCount;
+                includedCountsByKey.set(cache.key, acceptanceCount);
               }
               yield self.saveCache();
             }

@@ -16,7 +16,7 @@ import { MEMBER_STORE_VERSIONS } from '../RootStore';
  * `restored` resolves once the data for the present session has been read.
  */
 export function followSession(root) {
-  const { session, cart, catalog, customers, lastPrices, queue, stock, todayOrders } = root;
+  const { session, cart, catalog, customers, lastPrices, stock, todayOrders } = root;
   const { storage, queryClient } = getEnv(root);
   let persistedStores = [];
 
@@ -31,10 +31,7 @@ export function followSession(root) {
         : [];
     });
     await Promise.all(persistedStores.map(({ restored }) => restored));
-    // The app was killed after the cart had been queued, and before it had been emptied.
-    if (queue.getEntry(cart.clientUuid)) {
-      cart.clear();
-    }
+    cart.recoverInterruptedSave();
   }
 
   function openBusinessCaches() {
@@ -90,6 +87,7 @@ export function followSession(root) {
         todayOrders.refresh();
       },
     ),
+    reaction(() => cart.obsoleteCorrections.length, cart.discardObsoleteCorrections),
     reaction(getAccess, clearRestrictedData, { equals: isEqual }),
   ];
 

@@ -15,7 +15,7 @@ import { isPositiveAmount } from '../../utils/money';
 export const SaveOrderButton = observer(function SaveOrderButton({ onSaved }) {
   const { t } = useTranslation('sell');
   const { formatMoney } = useFormat();
-  const { cart } = useStores();
+  const { cart, session } = useStores();
   const [creditStatus, setCreditStatus] = useState('idle');
   const [failure, setFailure] = useState(null);
   const { current, problem } = cart;
@@ -37,6 +37,10 @@ export const SaveOrderButton = observer(function SaveOrderButton({ onSaved }) {
       sale = await cart.save();
     } catch (saveError) {
       setFailure({ error: saveError, lines: current.lines });
+      return;
+    }
+    // The session expired during the save, which is completed after the next sign-in.
+    if (!session.member) {
       return;
     }
     const { clientUuid, result, settlement, debtPaymentError } = sale;
