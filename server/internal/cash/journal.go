@@ -12,6 +12,7 @@ import (
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/authz"
 	"sizerun.app/server/internal/database"
+	"sizerun.app/server/internal/ledger"
 	"sizerun.app/server/internal/model"
 )
 
@@ -74,13 +75,7 @@ func loadLabelledEntries(db *gorm.DB, actor authz.Actor, entryIDs database.UUIDA
 	err := db.Raw(`
 		SELECT entry.*, `+database.SelectMemberName("entry.created_by", "created_by_name")+`, sales_orders.number AS order_number,
 			coalesce(customers.name, suppliers.name) AS counterparty_name, expenses.category AS expense_category
-		FROM cash_entries AS entry
-		LEFT JOIN payments ON entry.ref_type = 'payment' AND payments.id = entry.ref_id
-		LEFT JOIN sales_orders
-			ON sales_orders.id = CASE WHEN entry.ref_type = 'order' THEN entry.ref_id ELSE payments.order_id END
-		LEFT JOIN customers ON customers.id = coalesce(payments.customer_id, sales_orders.customer_id)
-		LEFT JOIN suppliers ON entry.ref_type = 'supplier' AND suppliers.id = entry.ref_id
-		LEFT JOIN expenses ON entry.ref_type = 'expense' AND expenses.id = entry.ref_id
+		FROM `+ledger.LabelledCashEntriesSQL+`
 		WHERE entry.id = ANY(?)
 		ORDER BY entry.occurred_at DESC, entry.id DESC`, entryIDs).Scan(&rows).Error
 	if err != nil {

@@ -22,9 +22,7 @@ func CreateProduct(db *gorm.DB, actor authz.Actor, request api.CreateProductRequ
 	if err := checkVariantCount(product); err != nil {
 		return api.Product{}, false, err
 	}
-	variants := lo.Map(productrule.ListPairs(product.Colors, product.Sizes), func(pair productrule.Pair, _ int) model.Variant {
-		return buildVariant(product, pair)
-	})
+	variants := productrule.CompleteVariants(product, nil)
 	if err := applyVariantSettings(variants, request.ReorderPoint, lo.FromPtr(request.Variants)); err != nil {
 		return api.Product{}, false, err
 	}

@@ -37,21 +37,7 @@ func buildVariantMatrix(product model.Product, oldVariants []model.Variant, colo
 		}
 	}
 
-	activeVariants := indexVariants(matrix.variants)
-	positionByKey := lo.SliceToMapI(matrix.variants, func(variant model.Variant, position int) (productrule.Pair, int) {
-		return productrule.GetPair(variant).GetKey(), position
-	})
-	for _, pair := range productrule.ListPairs(product.Colors, product.Sizes) {
-		if lo.HasKey(activeVariants, pair.GetKey()) {
-			continue
-		}
-		if position, isArchived := positionByKey[pair.GetKey()]; isArchived {
-			restored := &matrix.variants[position]
-			restored.Color, restored.Size, restored.Archived = pair.Color, pair.Size, false
-		} else {
-			matrix.variants = append(matrix.variants, buildVariant(product, pair))
-		}
-	}
+	matrix.variants = productrule.CompleteVariants(product, matrix.variants)
 	return matrix
 }
 

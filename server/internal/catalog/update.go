@@ -102,9 +102,5 @@ func recordCostChange(tx *gorm.DB, actor authz.Actor, oldProduct, product model.
 	if product.Cost.Equal(oldProduct.Cost) {
 		return nil
 	}
-	return ledger.RecordAuditEntries(tx, actor, ledger.AuditEntry{
-		Action: productrule.AuditActionCostChanged, RefType: api.DocumentTypeProduct, RefID: product.ID,
-		Details:     map[string]any{"product_code": product.Code, "product_name": product.Name},
-		CostDetails: map[string]any{"old_cost": oldProduct.Cost, "new_cost": product.Cost},
-	})
+	return ledger.RecordAuditEntries(tx, actor, ledger.BuildCostChangeEntry(oldProduct, product))
 }

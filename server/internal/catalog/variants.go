@@ -9,7 +9,6 @@ import (
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/apperror"
-	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/productrule"
 )
@@ -22,24 +21,10 @@ func checkVariantCount(product model.Product) error {
 	return nil
 }
 
-func buildVariant(product model.Product, pair productrule.Pair) model.Variant {
-	return model.Variant{
-		ID: database.NewID(), BusinessID: product.BusinessID, ProductID: product.ID, Color: pair.Color, Size: pair.Size,
-	}
-}
-
 // variantIndex points to the active variants of one product by the key of their colour and size.
 type variantIndex map[productrule.Pair]*model.Variant
 
-func indexVariants(variants []model.Variant) variantIndex {
-	index := variantIndex{}
-	for position, variant := range variants {
-		if !variant.Archived {
-			index[productrule.GetPair(variant).GetKey()] = &variants[position]
-		}
-	}
-	return index
-}
+func indexVariants(variants []model.Variant) variantIndex { return productrule.IndexVariants(variants) }
 
 // getVariant returns a 400 that names field when the product has no such variant.
 func (index variantIndex) getVariant(field, color, size string) (*model.Variant, error) {
@@ -69,25 +54,13 @@ func applyVariantSettings(variants []model.Variant, reorderPoint *int, settings 
 	return nil
 }
 
-// One statement writes all variants, so that two of them can swap barcodes.
-const saveVariantsSQL = `
-	INSERT INTO variants (id, business_id, product_id, color, size, barcode, reorder_point, archived)
-	SELECT * FROM json_to_recordset(?) AS variant ("ID" uuid, "BusinessID" uuid, "ProductID" uuid,
-		"Color" text, "Size" text, "Barcode" text, "ReorderPoint" integer, "Archived" boolean)
-	ON CONFLICT (id) DO UPDATE SET color = excluded.color, size = excluded.size, barcode = excluded.barcode,
-		reorder_point = excluded.reorder_point, archived = excluded.archived`
-
 // saveVariants inserts or updates every variant of product. settings is the request's list, whose
 // entries a duplicate_key refusal names.
 func saveVariants(tx *gorm.DB, product model.Product, variants []model.Variant, settings []api.VariantSettings) error {
 	if err := checkBarcodes(tx, product, variants, settings); err != nil {
 		return err
 	}
-	err := tx.Exec(saveVariantsSQL, database.JSON(variants)).Error
-	if database.IsConstraintViolation(err, "variants_barcode_key") {
-		return apperror.New(api.ErrorCodeDuplicateKey, "a concurrent request took a barcode").WithField("variants")
-	}
-	return err
+	return productrule.SaveVariants(tx, variants)
 }
 
 func checkBarcodes(tx *gorm.DB, product model.Product, variants []model.Variant, settings []api.VariantSettings) error {

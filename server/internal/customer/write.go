@@ -43,7 +43,7 @@ func CreateCustomer(db *gorm.DB, actor authz.Actor, request api.CreateCustomerRe
 				return err
 			}
 		}
-		return recordOpeningBalance(tx, actor, customer, customer.OpeningBalance)
+		return ledger.RecordOpeningBalances(tx, actor, ledger.CustomerChange{Current: customer})
 	})
 	if err != nil {
 		return api.Customer{}, false, fmt.Errorf("create customer: %w", err)

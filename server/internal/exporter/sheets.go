@@ -2,6 +2,7 @@ package exporter
 
 import (
 	"sizerun.app/server/api"
+	"sizerun.app/server/internal/database"
 	"sizerun.app/server/internal/ledger"
 )
 
@@ -64,12 +65,11 @@ var orderSheet = sheet{
 		{label{"Total", "合计", "Tổng cộng"}, kindAmount, "total"},
 		{label{"Paid", "已付", "Đã trả"}, kindAmount, "paid"},
 		{label{"Owed", "欠款", "Còn nợ"}, kindAmount, "CASE WHEN voided_at IS NULL THEN total - paid ELSE 0 END"},
-		{labelStaff, kindText, "users.name"},
+		{labelStaff, kindText, selectMemberName("clerk_id")},
 		{labelNote, kindText, "sales_orders.note"},
 	},
 	source: `FROM sales_orders
 		LEFT JOIN customers ON customers.id = customer_id
-		JOIN members ON members.id = clerk_id JOIN users ON users.id = members.user_id
 		WHERE store_id = @store AND sold_at >= @start AND sold_at < @end
 		ORDER BY sold_at, sales_orders.id`,
 }
@@ -109,7 +109,7 @@ var cashJournalSheet = sheet{
 			(SELECT coalesce(sum(amount), 0) FROM cash_entries WHERE store_id = @store AND occurred_at < @start)`},
 		{labelOrder, kindCode, "sales_orders.number"},
 		{label{"Details", "摘要", "Nội dung"}, kindText, "coalesce(customers.name, suppliers.name, expenses.category)"},
-		{labelStaff, kindText, "users.name"},
+		{labelStaff, kindText, selectMemberName("entry.created_by")},
 		{labelNote, kindText, "entry.note"},
 	},
 	source: `FROM ` + ledger.LabelledCashEntriesSQL + `
@@ -124,10 +124,14 @@ var expenseSheet = sheet{
 		{labelCategory, kindText, "category"},
 		{labelAmount, kindAmount, "amount"},
 		{labelMethod, kindEnum, "method"},
-		{labelStaff, kindText, "users.name"},
+		{labelStaff, kindText, selectMemberName("expenses.created_by")},
 		{labelNote, kindText, "note"},
 	},
-	source: `FROM expenses JOIN members ON members.id = expenses.created_by JOIN users ON users.id = members.user_id
+	source: `FROM expenses
 		WHERE store_id = @store AND expenses.deleted_at IS NULL AND occurred_at >= @start AND occurred_at < @end
 		ORDER BY date, expenses.id`,
+}
+
+func selectMemberName(memberIDColumn string) string {
+	return "(SELECT " + database.SelectMemberName(memberIDColumn, "name") + ")"
 }

@@ -1,10 +1,8 @@
 package ledger
 
-// LabelledCashEntriesSQL is a FROM clause: cash_entries as `entry`, with the users, sales_orders,
+// LabelledCashEntriesSQL is a FROM clause: cash_entries as `entry`, with the sales_orders,
 // customers, suppliers and expenses rows that describe each entry.
 const LabelledCashEntriesSQL = `cash_entries AS entry
-	JOIN members ON members.id = entry.created_by
-	JOIN users ON users.id = members.user_id
 	LEFT JOIN payments ON entry.ref_type = 'payment' AND payments.id = entry.ref_id
 	LEFT JOIN sales_orders
 		ON sales_orders.id = CASE WHEN entry.ref_type = 'order' THEN entry.ref_id ELSE payments.order_id END
