@@ -8,6 +8,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./src/testing/ModalMock'));
+
 setUpTests();
 configure({ asyncUtilTimeout: 20000 });
 

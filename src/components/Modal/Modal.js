@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import ReactNativeModal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,13 +28,18 @@ export function Modal({
   const { width, height } = useLayout();
   const insets = useSafeAreaInsets();
   const isFading = useReducedMotion() || isCentered;
+  // react-native-modal's `onModalHide` precedes the dismissal of the native view controller, during
+  // which iOS refuses to present another. React Native's `onDismiss` follows it, on iOS only.
+  const hideProps = Platform.OS === 'ios' ? { onDismiss: onModalHide } : { onModalHide };
+  // The second tap of a double tap lands on the closing modal, and must neither repeat nor cancel.
+  const closeIfVisible = () => isVisible && onClose();
 
   return (
     <ReactNativeModal
       isVisible={Boolean(isVisible)}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalHide={onModalHide}
+      onBackdropPress={closeIfVisible}
+      onBackButtonPress={closeIfVisible}
+      {...hideProps}
       animationIn={isFading ? 'fadeIn' : 'slideInUp'}
       animationOut={isFading ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_MS}
@@ -59,6 +64,7 @@ export function Modal({
               styles.panel,
               isCentered ? [styles.centeredPanel, { maxWidth }] : styles.bottomPanel,
               isTall && styles.tallPanel,
+              !isVisible && styles.closingPanel,
             ]}
           >
             {children}
@@ -78,4 +84,5 @@ const useStyles = makeStyles(({ colors }) => ({
   bottomPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   centeredPanel: { borderRadius: radii.sheet },
   tallPanel: { height: '90%' },
+  closingPanel: { pointerEvents: 'none' },
 }));
