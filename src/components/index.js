@@ -43,7 +43,7 @@ export { SelectField } from './Field/SelectField';
 export { TextField } from './Field/TextField';
 export { FormSheet } from './Form/FormSheet';
 export { SubmitFooter } from './Form/SubmitFooter';
-export { FormScrollView } from './FormScrollView/FormScrollView';
+export { FormScrollView, renderFormScrollView } from './FormScrollView/FormScrollView';
 export { Icon } from './Icon/Icon';
 export { IconContainer } from './Icon/IconContainer';
 export { Column, Divider, Inset, Row } from './Layout/Layout';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { makeStyles, radii, sizes, spacing, useLayout } from '../../theme';
+import { renderFormScrollView } from '../FormScrollView/FormScrollView';
 import { useScreenInsets } from '../Screen/useScreenInsets';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 
@@ -84,7 +85,7 @@ export function CardList({
       keyExtractor={getRowKey}
       getItemType={row => row.type}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderFormScrollView}
       onRefresh={onRefresh}
       refreshing={onRefresh ? isRefreshing : undefined}
       onEndReached={onLoadMore}

@@ -8,6 +8,7 @@ const FIELD_CLEARANCE = 32;
 /**
  * A ScrollView for content with text inputs, inside a KeyboardAvoidingView. When the keyboard
  * shrinks it, it scrolls the focused input back into view, which only Android does by itself.
+ * A virtualized list with inputs passes `renderFormScrollView` as its `renderScrollComponent`.
  */
 export function FormScrollView({ ref, onScroll, onLayout, ...scrollProps }) {
   const scrollRef = useRef(null);
@@ -35,10 +36,10 @@ export function FormScrollView({ ref, onScroll, onLayout, ...scrollProps }) {
 
   return (
     <ScrollView
+      scrollEventThrottle={16}
       {...scrollProps}
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
       onScroll={event => {
         viewportRef.current.offset = event.nativeEvent.contentOffset.y;
         onScroll?.(event);
@@ -50,3 +51,5 @@ export function FormScrollView({ ref, onScroll, onLayout, ...scrollProps }) {
     />
   );
 }
+
+export const renderFormScrollView = props => <FormScrollView {...props} />;

@@ -39,7 +39,10 @@ const toastConfig = {
   message: ({ text1, props }) => <ToastMessage message={text1} tone={props.tone} />,
 };
 
-/** Draws the messages of `showToast`. Render it once, above the navigator. */
+/**
+ * Draws the messages of `showToast`; the host that mounted last gets them. A modal covers the one
+ * above the navigator, so a sheet that stays open after a message renders its own.
+ */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,7 +1,7 @@
 import { sum } from 'lodash';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Sheet } from '../../components';
+import { Button, Row, Sheet, ToastHost } from '../../components';
 import { spacing, useLayout } from '../../theme';
 import { ProductPicker } from './ProductPicker';
 
@@ -45,6 +45,7 @@ export function ProductPickerSheet({ isVisible, onClose, onModalHide, title, ...
       }
     >
       <ProductPicker {...pickerProps} margin={spacing.lg} />
+      <ToastHost />
     </Sheet>
   );
 }

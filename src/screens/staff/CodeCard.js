@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, showToast, Text } from '../../components';
+import { Banner, Button, Card, Text } from '../../components';
 import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import { spacing } from '../../theme';
 
@@ -12,18 +13,20 @@ const formatCode = code => `${code.slice(0, 5)}-${code.slice(5)}`;
 export function CodeCard({ code, getShareText }) {
   const { t } = useTranslation('common');
   const { sharing } = useDeviceAdapters();
+  const [hasShareFailed, setHasShareFailed] = useState(false);
 
-  const share = () =>
-    sharing
-      .shareText(getShareText(formatCode(code)))
-      .catch(() => showToast(t('errors:share_failed'), { tone: 'error' }));
+  function shareCode() {
+    setHasShareFailed(false);
+    sharing.shareText(getShareText(formatCode(code))).catch(() => setHasShareFailed(true));
+  }
 
   return (
     <Card gap={spacing.lg} style={styles.card}>
       <Text selectable variant="headline" align="center" testID="one-time-code" style={styles.code}>
         {formatCode(code)}
       </Text>
-      <Button variant="tonal" icon="share-variant-outline" label={t('share')} onPress={share} />
+      <Button variant="tonal" icon="share-variant-outline" label={t('share')} onPress={shareCode} />
+      {hasShareFailed ? <Banner tone="error" message={t('errors:share_failed')} /> : null}
     </Card>
   );
 }

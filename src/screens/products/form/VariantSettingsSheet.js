@@ -7,6 +7,7 @@ import {
   Button,
   ColorSwatch,
   QuantityField,
+  renderFormScrollView,
   Row,
   Sheet,
   Text,
@@ -81,7 +82,7 @@ export function VariantSettingsSheet({ control, draftProduct, isVisible, onClose
         data={draftProduct.variants}
         extraData={[barcodes.value, reorderPoints.value]}
         renderItem={renderVariant}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderFormScrollView}
         // Android closes the keyboard when it detaches a focused row.
         removeClippedSubviews={false}
         contentContainerStyle={styles.list}
