@@ -4,8 +4,8 @@ import { useContext, useRef } from 'react';
 import { DiscardDialogContext } from '../context/DiscardDialogContext';
 
 /**
- * Asks before the back button or gesture closes a screen with unsaved changes. After a save, call
- * `allowLeave` before navigating.
+ * Asks before the back button or gesture closes a screen with unsaved changes. After a save,
+ * `leaveScreen(navigate)` closes it without asking; `navigate` defaults to going back.
  */
 export function useUnsavedChangesGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
@@ -22,8 +22,12 @@ export function useUnsavedChangesGuard(hasUnsavedChanges) {
   });
 
   return {
-    allowLeave() {
-      isLeaveAllowed.current = true;
+    leaveScreen(navigate = navigation.goBack) {
+      // If the user left during a slow save, `navigate` would close or replace another screen.
+      if (navigation.isFocused()) {
+        isLeaveAllowed.current = true;
+        navigate();
+      }
     },
   };
 }

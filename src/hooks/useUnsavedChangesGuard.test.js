@@ -1,15 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Button } from '../components';
 import { renderScreen } from '../testing/renderScreen';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
-function EditedForm({ navigation }) {
-  const { allowLeave } = useUnsavedChangesGuard(true);
+const sendForm = jest.fn();
 
-  function save() {
-    allowLeave();
-    navigation.goBack();
+function EditedForm({ navigation }) {
+  const { leaveScreen } = useUnsavedChangesGuard(true);
+
+  async function save() {
+    await sendForm();
+    leaveScreen(() => navigation.replace('Settings'));
   }
 
   return (
@@ -41,7 +43,20 @@ test('discarding leaves the screen', async () => {
 test('saving leaves without a question', async () => {
   const { navigation } = await renderScreen(EditedForm);
 
+  await act(async () => fireEvent.press(screen.getByText('Save')));
+
+  expect(navigation.getCurrentRoute().name).toBe('Settings');
+});
+
+test('a save that ends after the user has left replaces no other screen', async () => {
+  let respond;
+  sendForm.mockReturnValueOnce(new Promise(resolve => (respond = resolve)));
+  const { navigation } = await renderScreen(EditedForm);
   fireEvent.press(screen.getByText('Save'));
+  fireEvent.press(screen.getByText('Back'));
+  fireEvent.press(await screen.findByText('Discard'));
+
+  await act(async () => respond());
 
   expect(navigation.getCurrentRoute().name).toBe('Home');
 });

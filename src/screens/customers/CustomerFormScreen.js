@@ -39,18 +39,17 @@ const CustomerForm = observer(function CustomerForm({ customer }) {
   const update = useUpdateCustomer(customerId);
   const form = useForm({ defaultValues: toFormValues(customer, getToday()) });
   const { control, formState } = form;
-  const { allowLeave } = useUnsavedChangesGuard(formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 
   async function saveCustomer(values) {
     await (customer
       ? update.mutateAsync(toUpdateRequest(values, formState.defaultValues))
       : queue.submitCustomer({ id: customerId, ...toCreateRequest(values) }));
-    allowLeave();
     showToast(t('common:saved'));
     if (customer || isWide) {
-      navigation.goBack();
+      leaveScreen();
     } else {
-      navigation.replace('CustomerDetail', { customerId });
+      leaveScreen(() => navigation.replace('CustomerDetail', { customerId }));
     }
   }
 

@@ -53,7 +53,7 @@ export function DebtPaymentSheet({ customer, draft, isVisible, onClose, onRecord
   return (
     <Sheet
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={() => !isSubmitting && onClose()}
       onModalHide={() => isRecorded.current && onRecorded(draft.clientUuid)}
       title={t('payment.record')}
       subtitle={t('payment.owes', { name: customer.name, amount: formatMoney(balance) })}

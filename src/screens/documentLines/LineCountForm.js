@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { mapValues, sumBy } from 'lodash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,14 +31,12 @@ export function LineCountForm({
   footer,
 }) {
   const { t } = useTranslation('documentLines');
-  const navigation = useNavigation();
   const [changes, setChanges] = useState(null);
   const [openProduct, setOpenProduct] = useState(null);
-  const { allowLeave } = useUnsavedChangesGuard(changes !== null || mutation.isRequestFrozen);
+  const { leaveScreen } = useUnsavedChangesGuard(changes !== null || mutation.isRequestFrozen);
   const submission = useSubmission(mutation, () => {
     showToast(successMessage);
-    allowLeave();
-    navigation.goBack();
+    leaveScreen();
   });
 
   const openLines = lines.filter(line => getLimit(line) > 0);

@@ -47,16 +47,15 @@ const ExpenseForm = observer(function ExpenseForm({ expense, onDone, onDirtyChan
   const { control } = form;
   const { isDirty, defaultValues } = form.formState;
   const amount = form.watch('amount');
-  const { allowLeave } = useUnsavedChangesGuard(isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 
   useEffect(() => {
     onDirtyChange?.(isDirty);
   }, [isDirty, onDirtyChange]);
 
   function finish(message) {
-    allowLeave();
     showToast(message);
-    onDone();
+    leaveScreen(onDone);
   }
 
   async function saveExpense(values) {

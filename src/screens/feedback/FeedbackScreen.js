@@ -11,16 +11,15 @@ import { FormIntro } from '../auth/FormIntro';
 
 const MAX_TEXT_LENGTH = 5000;
 
-export function FeedbackScreen({ navigation }) {
+export function FeedbackScreen() {
   const { t } = useTranslation('feedback');
   const createFeedback = useCreateFeedback();
   const form = useForm({ defaultValues: { text: '' } });
-  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmit(form, async values => {
     await createFeedback.mutateAsync(values);
     showToast(t('sent'));
-    allowLeave();
-    navigation.goBack();
+    leaveScreen();
   });
 
   return (

@@ -48,7 +48,7 @@ const PurchaseForm = observer(function PurchaseForm({
   const submission = useSubmission(useSavePurchase(purchase?.id), finishSaving);
   const editor = useEditableLines(initialLines, submission.clearError);
   const costs = useUnitCosts(editor.lines, canViewCost);
-  const { allowLeave } = useUnsavedChangesGuard(
+  const { leaveScreen } = useUnsavedChangesGuard(
     form.formState.isDirty || editor.isDirty || costs.isDirty || submission.isRequestFrozen,
   );
   const lines = costs.addUnitCosts(editor.filledLines);
@@ -56,11 +56,10 @@ const PurchaseForm = observer(function PurchaseForm({
   function finishSaving(savedPurchase) {
     const hasAddedStock = !purchase && savedPurchase.status === 'received';
     showToast(t(hasAddedStock ? 'documentLines:stockReceived' : 'common:saved'));
-    allowLeave();
     if (purchase) {
-      navigation.goBack();
+      leaveScreen();
     } else {
-      navigation.replace('PurchaseDetail', { purchaseId: savedPurchase.id });
+      leaveScreen(() => navigation.replace('PurchaseDetail', { purchaseId: savedPurchase.id }));
     }
   }
 

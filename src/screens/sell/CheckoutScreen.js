@@ -55,16 +55,18 @@ export const CheckoutScreen = observer(function CheckoutScreen({ navigation }) {
   const { current } = cart;
   const openSellTab = () => openTab('Sell');
 
+  // If the clerk went back during a slow save, `replace` would remove the screen below this one.
+  const openOrder = params =>
+    navigation.isFocused()
+      ? navigation.replace('OrderDetail', params)
+      : navigation.navigate('OrderDetail', params);
+
   return (
     <Screen
       title={t('checkout')}
       action={<CartActions onDone={openSellTab} />}
       scrollRef={scrollRef}
-      footer={
-        current.isEmpty ? null : (
-          <SaveOrderButton onSaved={params => navigation.replace('OrderDetail', params)} />
-        )
-      }
+      footer={current.isEmpty ? null : <SaveOrderButton onSaved={openOrder} />}
     >
       {current.isEmpty ? (
         <EmptyState

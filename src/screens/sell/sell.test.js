@@ -106,6 +106,20 @@ describe('the checkout', () => {
     );
   });
 
+  test('keeps the tabs when the clerk goes back during the save', async () => {
+    const { navigation } = await renderCheckout();
+
+    fireEvent.press(screen.getByTestId('save-order'));
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    await waitFor(() =>
+      expect(navigation.getRootState().routes).toMatchObject([
+        { name: 'Home' },
+        { name: 'OrderDetail' },
+      ]),
+    );
+  });
+
   test('shows a refusal and keeps the cart', async () => {
     await renderCheckout({ responses: { 'POST /orders': errorResponse(403, 'forbidden') } });
 

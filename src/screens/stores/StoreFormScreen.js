@@ -34,7 +34,7 @@ function getDefaultValues(store, timezone) {
   return store ? pick(store, Object.keys(newStore), 'active') : newStore;
 }
 
-export const StoreFormScreen = observer(function StoreFormScreen({ navigation, route }) {
+export const StoreFormScreen = observer(function StoreFormScreen({ route }) {
   const { t } = useTranslation('stores');
   const { session } = useStores();
   const deviceTimeZone = useDeviceAdapters().system.getTimeZone();
@@ -43,14 +43,13 @@ export const StoreFormScreen = observer(function StoreFormScreen({ navigation, r
   const saveStore = useSaveStore(store?.id);
   const form = useForm({ defaultValues: getDefaultValues(store, deviceTimeZone) });
   const { control } = form;
-  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmit(
     form,
     async values => {
       await saveStore.mutateAsync(values);
       showToast(t('common:saved'));
-      allowLeave();
-      navigation.goBack();
+      leaveScreen();
     },
     { name: { duplicate_key: t('duplicateName') } },
   );

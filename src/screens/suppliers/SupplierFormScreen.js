@@ -36,11 +36,10 @@ const SupplierForm = observer(function SupplierForm({ navigation, supplier }) {
   const { control, formState, handleSubmit } = useForm({
     defaultValues: getDefaultValues(supplier),
   });
-  const { allowLeave } = useUnsavedChangesGuard(formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
   const submission = useSubmission(useSaveSupplier(supplier?.id), () => {
     showToast(t('common:saved'));
-    allowLeave();
-    navigation.goBack();
+    leaveScreen();
   });
   const fieldProps = { control, editable: !submission.isLocked };
 
@@ -52,8 +51,7 @@ const SupplierForm = observer(function SupplierForm({ navigation, supplier }) {
   );
 
   const leaveDeletedSupplier = () => {
-    allowLeave();
-    navigation.popTo('Suppliers');
+    leaveScreen(() => navigation.popTo('Suppliers'));
   };
 
   return (

@@ -38,16 +38,15 @@ const TransferForm = observer(function TransferForm({
   const [pendingStatus, setPendingStatus] = useState(null);
   const submission = useSubmission(useSaveTransfer(transfer?.id), finishSaving);
   const editor = useEditableLines(transfer?.lines ?? [], submission.clearError);
-  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty || editor.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty || editor.isDirty);
   const destinationError = form.formState.errors.to_store;
 
   function finishSaving(savedTransfer) {
     showToast(t(savedTransfer.status === 'draft' ? 'common:saved' : 'sent'));
-    allowLeave();
     if (transfer) {
-      navigation.goBack();
+      leaveScreen();
     } else {
-      navigation.replace('TransferDetail', { transferId: savedTransfer.id });
+      leaveScreen(() => navigation.replace('TransferDetail', { transferId: savedTransfer.id }));
     }
   }
 

@@ -32,21 +32,22 @@ export const ReturnForm = observer(function ReturnForm({ order }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
   const form = useReturnForm(order);
-  const { allowLeave } = useUnsavedChangesGuard(form.hasReturnLines || form.isExchange);
+  const { leaveScreen } = useUnsavedChangesGuard(form.hasReturnLines || form.isExchange);
   const { error, isPending } = form.mutation;
 
   // An exchange answers with its new order, which has a receipt to print.
   function showResult(resultOrder) {
-    allowLeave();
     if (resultOrder.id === order.id) {
       const { refund_amount: refundAmount } = resultOrder.returns[resultOrder.returns.length - 1];
       const amount = formatMoney(refundAmount);
       showToast(
         isPositiveAmount(refundAmount) ? t('return.refunded', { amount }) : t('return.saved'),
       );
-      navigation.goBack();
+      leaveScreen();
     } else {
-      navigation.replace('OrderDetail', { orderId: resultOrder.id, isNewSale: true });
+      leaveScreen(() =>
+        navigation.replace('OrderDetail', { orderId: resultOrder.id, isNewSale: true }),
+      );
     }
   }
 

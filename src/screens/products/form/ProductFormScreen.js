@@ -20,7 +20,7 @@ function ProductForm({ product }) {
   const navigation = useNavigation();
   const editor = useProductForm({ product, onSaved: finishSaving });
   const { control, formState } = editor.form;
-  const { allowLeave } = useUnsavedChangesGuard(formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 
   function finishSaving() {
     showToast(t('form.saved'));
@@ -28,14 +28,12 @@ function ProductForm({ product }) {
   }
 
   function close() {
-    allowLeave();
-    navigation.goBack();
+    leaveScreen();
   }
 
   // The screens below this one show the product, which may no longer exist.
   function closeAll() {
-    allowLeave();
-    navigation.popToTop();
+    leaveScreen(() => navigation.popToTop());
   }
 
   return (

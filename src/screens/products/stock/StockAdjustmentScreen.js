@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +41,6 @@ function describeError(t, error, product) {
 const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, variantId }) {
   const { t } = useTranslation('products');
   const { formatNumber } = useFormat();
-  const navigation = useNavigation();
   const { session } = useStores();
   const store = session.getStore(storeId ?? session.storeId);
   const storeStock = useStoreStock(product).stores.find(candidate => candidate.id === store.id);
@@ -57,7 +55,7 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
   const variants = onlyVariant ? [onlyVariant] : stockedProduct.variants;
   const sign = SIGNS_BY_REASON[reason];
   const unitCount = countUnits(variants, quantities);
-  const { allowLeave } = useUnsavedChangesGuard(unitCount > 0);
+  const { leaveScreen } = useUnsavedChangesGuard(unitCount > 0);
 
   const getCaption = ({ id }) => {
     const qtyText = formatNumber(getQty(id));
@@ -73,8 +71,7 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
       .map(({ id }) => ({ id, variant_id: id, delta: sign * quantities[id] }));
     const onSuccess = () => {
       showToast(t('adjustment.saved'));
-      allowLeave();
-      navigation.goBack();
+      leaveScreen();
     };
     adjustment.mutate({ store_id: store.id, reason, lines }, { onSuccess });
   };
