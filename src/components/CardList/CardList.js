@@ -30,20 +30,20 @@ function flattenSections(sections) {
 
 /**
  * A virtualized list whose rows share one card per section. Takes `data`, or `sections` of
- * `{key, title, trailing, data}`.
+ * `{key, title, trailing, data}`. `pagedQuery`, from `usePagedQuery`, loads more rows at the end, and
+ * supplies the defaults of `data`, `onRefresh` and `isRefreshing`.
  */
 export function CardList({
-  data,
+  pagedQuery,
+  data = pagedQuery?.items,
   sections,
   renderItem,
   keyExtractor = getItemId,
   header,
   footer,
   empty,
-  onRefresh,
-  isRefreshing = false,
-  onLoadMore,
-  isLoadingMore,
+  onRefresh = pagedQuery?.refresh,
+  isRefreshing = pagedQuery?.isRefreshing ?? false,
   hasFab,
   extraData,
   testID,
@@ -88,7 +88,7 @@ export function CardList({
       renderScrollComponent={renderFormScrollView}
       onRefresh={onRefresh}
       refreshing={onRefresh ? isRefreshing : undefined}
-      onEndReached={onLoadMore}
+      onEndReached={pagedQuery?.loadMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         header ? <View style={{ gap, paddingBottom: gap }}>{header}</View> : null
@@ -96,7 +96,7 @@ export function CardList({
       ListEmptyComponent={empty}
       ListFooterComponent={
         <View style={[styles.footer, { gap }]}>
-          {isLoadingMore ? <ActivityIndicator /> : null}
+          {pagedQuery?.isLoadingMore ? <ActivityIndicator /> : null}
           {footer}
         </View>
       }

@@ -68,14 +68,7 @@ export const AuditLogScreen = observer(function AuditLogScreen() {
       toolbar={<AuditFilters filter={filter} onChange={setFilter} />}
     >
       <QueryState query={query} isEmpty={query.items.length === 0} empty={empty}>
-        <CardList
-          sections={sections}
-          renderItem={renderEntry}
-          onRefresh={query.refresh}
-          isRefreshing={query.isRefreshing}
-          onLoadMore={query.loadMore}
-          isLoadingMore={query.isLoadingMore}
-        />
+        <CardList pagedQuery={query} sections={sections} renderItem={renderEntry} />
       </QueryState>
       <RejectedRequestSheet
         {...rejectedSheet}

@@ -117,6 +117,7 @@ export const CashJournalScreen = observer(function CashJournalScreen({ navigatio
     >
       <QueryState query={query} skeleton={<DetailSkeleton isInset />}>
         <CardList
+          pagedQuery={query}
           sections={groupIntoDateSections(query.items, formatDate)}
           header={
             summaryQuery.data && (
@@ -139,8 +140,6 @@ export const CashJournalScreen = observer(function CashJournalScreen({ navigatio
           }
           onRefresh={refresh}
           isRefreshing={isRefreshing}
-          onLoadMore={query.loadMore}
-          isLoadingMore={query.isLoadingMore}
         />
       </QueryState>
       {selectedEntry ? (

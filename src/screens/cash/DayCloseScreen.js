@@ -131,6 +131,7 @@ export const DayCloseScreen = observer(function DayCloseScreen() {
     >
       <QueryState query={drawerQuery} skeleton={<DetailSkeleton isInset />}>
         <CardList
+          pagedQuery={historyQuery}
           sections={[{ key: 'history', title: t('dayClose.history'), data: historyQuery.items }]}
           header={
             <>
@@ -147,8 +148,6 @@ export const DayCloseScreen = observer(function DayCloseScreen() {
           empty={<QueryState query={historyQuery} skeleton={null} />}
           onRefresh={refresh}
           isRefreshing={isRefreshing}
-          onLoadMore={historyQuery.loadMore}
-          isLoadingMore={historyQuery.isLoadingMore}
         />
       </QueryState>
       {confirmation ? (

@@ -17,9 +17,10 @@ import {
 } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useDebtorStatements, useDebtSummary } from '../../queries/statements';
-import { spacing, useLayout } from '../../theme';
+import { spacing } from '../../theme';
 import { getMonthRange } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
 import { AgeingBar } from './AgeingBar';
@@ -79,16 +80,13 @@ function CollectionHeader({ summary }) {
 }
 
 /** Month-end collection: every debtor, oldest debt first, and all their statements in one job. */
-export const CollectionScreen = observer(function CollectionScreen({ navigation }) {
+export const CollectionScreen = observer(function CollectionScreen() {
   const { t } = useTranslation('customers');
   const { customers, synchronize } = useStores();
-  const { isWide } = useLayout();
-  const [selectedId, setSelectedId] = useState(null);
+  const { selectedId, open } = useDetailSelection('CustomerDetail', 'customerId');
   const query = useDebtSummary();
   const { refresh, isRefreshing } = useRefresh(() => Promise.all([synchronize(), query.refetch()]));
   const debtorCount = query.data?.debtor_count;
-  const openCustomer = customerId =>
-    isWide ? setSelectedId(customerId) : navigation.navigate('CustomerDetail', { customerId });
 
   const list = (
     <Screen
@@ -114,8 +112,8 @@ export const CollectionScreen = observer(function CollectionScreen({ navigation 
           renderItem={({ item }) => (
             <CustomerRow
               customer={item}
-              isSelected={isWide && item.id === selectedId}
-              onPress={() => openCustomer(item.id)}
+              isSelected={item.id === selectedId}
+              onPress={() => open(item.id)}
             />
           )}
           onRefresh={refresh}

@@ -43,7 +43,7 @@ export const CustomerActivity = observer(function CustomerActivity({ customerId,
 
   return (
     <CardList
-      data={query.items}
+      pagedQuery={query}
       renderItem={renderItem}
       header={
         <>
@@ -63,8 +63,6 @@ export const CustomerActivity = observer(function CustomerActivity({ customerId,
       }
       onRefresh={refresh}
       isRefreshing={isRefreshing}
-      onLoadMore={query.loadMore}
-      isLoadingMore={query.isLoadingMore}
     />
   );
 });

@@ -18,9 +18,9 @@ import {
 } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useHasRoute } from '../../hooks/useHasRoute';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useLayout } from '../../theme';
 import { sumAmounts } from '../../utils/money';
 import { ConnectionBanner } from '../queue/ConnectionBanner';
 import { CustomerCacheState } from './CustomerCacheState';
@@ -69,20 +69,17 @@ function SortChip({ value, onChange }) {
 export const CustomersScreen = observer(function CustomersScreen({ navigation }) {
   const { t } = useTranslation('customers');
   const { customers, synchronize } = useStores();
-  const { isWide } = useLayout();
   const { refresh, isRefreshing } = useRefresh(synchronize);
   const hasCollection = useHasRoute('Collection');
   const [search, setSearch] = useState('');
   const [isDebtorsOnly, setIsDebtorsOnly] = useState(false);
   const [sort, setSort] = useState('name');
-  const [selectedId, setSelectedId] = useState(null);
+  const { selectedId, open } = useDetailSelection('CustomerDetail', 'customerId');
 
   const hasCustomers = customers.all.length > 0;
   const matches = customers.searchCustomers(search);
   const debtors = matches.filter(isDebtor);
   const addCustomer = () => navigation.navigate('CustomerForm');
-  const openCustomer = customerId =>
-    isWide ? setSelectedId(customerId) : navigation.navigate('CustomerDetail', { customerId });
 
   const toolbar = (
     <>
@@ -139,8 +136,8 @@ export const CustomersScreen = observer(function CustomersScreen({ navigation })
           renderItem={({ item }) => (
             <CustomerRow
               customer={item}
-              isSelected={isWide && item.id === selectedId}
-              onPress={() => openCustomer(item.id)}
+              isSelected={item.id === selectedId}
+              onPress={() => open(item.id)}
             />
           )}
           empty={

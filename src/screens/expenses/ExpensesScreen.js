@@ -106,6 +106,7 @@ export const ExpensesScreen = observer(function ExpensesScreen({ navigation }) {
       >
         {() => (
           <CardList
+            pagedQuery={query}
             hasFab
             sections={groupIntoDateSections(query.items, formatDate)}
             header={
@@ -124,10 +125,6 @@ export const ExpensesScreen = observer(function ExpensesScreen({ navigation }) {
                 onPress={() => openExpense(item.id)}
               />
             )}
-            onRefresh={query.refresh}
-            isRefreshing={query.isRefreshing}
-            onLoadMore={query.loadMore}
-            isLoadingMore={query.isLoadingMore}
           />
         )}
       </QueryState>

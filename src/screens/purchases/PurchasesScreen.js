@@ -88,7 +88,7 @@ export const PurchasesScreen = observer(function PurchasesScreen({ navigation })
     >
       <QueryState query={purchases}>
         <CardList
-          data={purchases.items}
+          pagedQuery={purchases}
           renderItem={({ item }) => (
             <PurchaseRow
               purchase={item}
@@ -99,10 +99,6 @@ export const PurchasesScreen = observer(function PurchasesScreen({ navigation })
           extraData={selectedId}
           header={restockBanner}
           empty={empty}
-          onRefresh={purchases.refresh}
-          isRefreshing={purchases.isRefreshing}
-          onLoadMore={purchases.loadMore}
-          isLoadingMore={purchases.isLoadingMore}
           hasFab
         />
       </QueryState>

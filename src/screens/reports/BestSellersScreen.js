@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CardList } from '../../components';
 import { useBestSellers } from '../../queries/reports';
 import { spacing } from '../../theme';
 import { BestSellerRow } from './BestSellerRow';
-import { PagedReportList } from './PagedReportList';
 import { RangeReportScreen } from './RangeReportScreen';
 
 export function BestSellersScreen({ route: { params: scope } }) {
@@ -18,8 +18,8 @@ export function BestSellersScreen({ route: { params: scope } }) {
       query={query}
       isEmpty={query.items.length === 0}
     >
-      <PagedReportList
-        query={query}
+      <CardList
+        pagedQuery={query}
         keyExtractor={item => item.product_id}
         renderItem={({ item, index }) => (
           <BestSellerRow

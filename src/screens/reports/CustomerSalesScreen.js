@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListItem } from '../../components';
+import { Avatar, CardList, ListItem } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useDocumentLink } from '../../hooks/useDocumentLink';
 import { useCustomerSales } from '../../queries/reports';
-import { PagedReportList } from './PagedReportList';
 import { RangeReportScreen } from './RangeReportScreen';
 
 export function CustomerSalesScreen({ route: { params: scope } }) {
@@ -33,8 +32,8 @@ export function CustomerSalesScreen({ route: { params: scope } }) {
       query={query}
       isEmpty={query.items.length === 0}
     >
-      <PagedReportList
-        query={query}
+      <CardList
+        pagedQuery={query}
         keyExtractor={item => item.customer_id ?? 'walk-in'}
         renderItem={renderCustomer}
       />

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, EmptyState, ListItem, Screen } from '../../components';
+import { Banner, CardList, EmptyState, ListItem, Screen } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useNegativeStock } from '../../queries/reports';
 import { formatVariantName } from '../../utils/text';
-import { PagedReportList } from './PagedReportList';
 import { ProductThumbnail } from './ProductThumbnail';
 import { ReportState } from './ReportState';
 import { useScopeName } from './useScopeName';
@@ -36,8 +35,8 @@ export function NegativeStockScreen({ route, navigation }) {
         isEmpty={query.items.length === 0}
         empty={<EmptyState icon="check-circle-outline" title={t('negativeStock.empty')} />}
       >
-        <PagedReportList
-          query={query}
+        <CardList
+          pagedQuery={query}
           header={<Banner tone="warning" icon="alert-outline" message={t('negativeStock.hint')} />}
           keyExtractor={item => `${item.store_id}/${item.variant_id}`}
           renderItem={renderLevel}

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, EmptyState, ListItem, Screen } from '../../components';
+import { CardList, Chip, ChipRow, EmptyState, ListItem, Screen } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useSlowStock } from '../../queries/reports';
-import { PagedReportList } from './PagedReportList';
 import { ProductThumbnail } from './ProductThumbnail';
 import { ReportState } from './ReportState';
 import { useScopeName } from './useScopeName';
@@ -62,8 +61,8 @@ export function SlowStockScreen({ route, navigation }) {
           />
         }
       >
-        <PagedReportList
-          query={query}
+        <CardList
+          pagedQuery={query}
           keyExtractor={item => item.product_id}
           renderItem={renderProduct}
         />

@@ -112,7 +112,7 @@ export const RestockScreen = observer(function RestockScreen({ navigation }) {
         }
       >
         <CardList
-          data={query.items}
+          pagedQuery={query}
           keyExtractor={suggestion => suggestion.product_id}
           renderItem={renderItem}
           extraData={checkedIds}
@@ -121,10 +121,6 @@ export const RestockScreen = observer(function RestockScreen({ navigation }) {
               {t('explanation')}
             </Text>
           }
-          onRefresh={query.refresh}
-          isRefreshing={query.isRefreshing}
-          onLoadMore={query.loadMore}
-          isLoadingMore={query.isLoadingMore}
         />
       </QueryState>
     </Screen>

@@ -78,14 +78,13 @@ export function StaffScreen({ navigation }) {
     >
       <QueryState query={staff}>
         <CardList
+          pagedQuery={staff}
           hasFab
           sections={sections}
           renderItem={renderItem}
           footer={renderFooter()}
           onRefresh={refresh}
           isRefreshing={isRefreshing}
-          onLoadMore={staff.loadMore}
-          isLoadingMore={staff.isLoadingMore}
         />
       </QueryState>
       <InviteMenu

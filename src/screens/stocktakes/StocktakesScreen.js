@@ -45,6 +45,7 @@ export const StocktakesScreen = observer(function StocktakesScreen({ navigation 
     >
       {hasStocktakes ? (
         <CardList
+          pagedQuery={query}
           sections={[
             { key: 'open', title: t('list.open'), data: openStocktakes },
             { key: 'closed', title: t('list.closed'), data: closedStocktakes },
@@ -66,10 +67,6 @@ export const StocktakesScreen = observer(function StocktakesScreen({ navigation 
             />
           )}
           extraData={selectedId}
-          onRefresh={query.refresh}
-          isRefreshing={query.isRefreshing}
-          onLoadMore={query.loadMore}
-          isLoadingMore={query.isLoadingMore}
           hasFab
         />
       ) : (

@@ -70,7 +70,7 @@ function SupplierBody({ supplier, refetchSupplier }) {
 
   return (
     <CardList
-      data={query.items}
+      pagedQuery={query}
       renderItem={renderItem}
       header={
         <>
@@ -104,9 +104,6 @@ function SupplierBody({ supplier, refetchSupplier }) {
         )
       }
       onRefresh={() => Promise.all([refetchSupplier(), query.refresh()])}
-      isRefreshing={query.isRefreshing}
-      onLoadMore={query.loadMore}
-      isLoadingMore={query.isLoadingMore}
     />
   );
 }

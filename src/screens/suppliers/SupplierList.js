@@ -6,8 +6,8 @@ export function SupplierList({ query, selectedId, onSelect, ...listProps }) {
   return (
     <QueryState query={query}>
       <CardList
+        pagedQuery={query}
         {...listProps}
-        data={query.items}
         renderItem={({ item }) => (
           <SupplierRow
             supplier={item}
@@ -16,8 +16,6 @@ export function SupplierList({ query, selectedId, onSelect, ...listProps }) {
           />
         )}
         extraData={selectedId}
-        onLoadMore={query.loadMore}
-        isLoadingMore={query.isLoadingMore}
       />
     </QueryState>
   );

@@ -37,8 +37,6 @@ export function SuppliersScreen({ navigation }) {
         selectedId={selectedId}
         onSelect={supplier => open(supplier.id)}
         empty={empty}
-        onRefresh={suppliers.refresh}
-        isRefreshing={suppliers.isRefreshing}
         hasFab
       />
     </Screen>

@@ -61,7 +61,7 @@ export const TransfersScreen = observer(function TransfersScreen({ navigation })
     >
       <QueryState query={transfers} isEmpty={transfers.items.length === 0} empty={empty}>
         <CardList
-          data={transfers.items}
+          pagedQuery={transfers}
           renderItem={({ item }) => (
             <TransferRow
               transfer={item}
@@ -71,10 +71,6 @@ export const TransfersScreen = observer(function TransfersScreen({ navigation })
             />
           )}
           extraData={selectedId}
-          onRefresh={transfers.refresh}
-          isRefreshing={transfers.isRefreshing}
-          onLoadMore={transfers.loadMore}
-          isLoadingMore={transfers.isLoadingMore}
           hasFab
         />
       </QueryState>

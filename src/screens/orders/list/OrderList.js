@@ -60,6 +60,7 @@ const OrderSections = observer(function OrderSections({ filter, selectedId, onSe
 
   const list = (
     <CardList
+      pagedQuery={query}
       sections={sections}
       extraData={selectedId}
       renderItem={({ item }) => (
@@ -79,10 +80,6 @@ const OrderSections = observer(function OrderSections({ filter, selectedId, onSe
           </Text>
         )
       }
-      onRefresh={query.refresh}
-      isRefreshing={query.isRefreshing}
-      onLoadMore={query.loadMore}
-      isLoadingMore={query.isLoadingMore}
     />
   );
   return isDeviceCopy ? (

@@ -59,12 +59,11 @@ export function HistoryList({ history, product, title, ...listProps }) {
 
   return (
     <CardList
+      pagedQuery={history}
       {...listProps}
       sections={sections}
       keyExtractor={getEntryKey}
       renderItem={({ item }) => <HistoryRow entry={item} product={product} />}
-      onLoadMore={history.loadMore}
-      isLoadingMore={history.isLoadingMore}
       empty={
         <Column gap={spacing.md}>
           <SectionHeader title={title} />

@@ -78,7 +78,7 @@ export function ReviewLines({
 
   return (
     <CardList
-      data={lines.items}
+      pagedQuery={lines}
       keyExtractor={line => line.variant_id}
       renderItem={({ item }) => <ReviewLine line={item} counts={counts} onEdit={onEdit} />}
       extraData={onEdit}
@@ -106,8 +106,6 @@ export function ReviewLines({
       footer={onEdit && hasLines && <Banner message={t('review.salesNote')} />}
       onRefresh={refresh}
       isRefreshing={isRefreshing}
-      onLoadMore={lines.loadMore}
-      isLoadingMore={lines.isLoadingMore}
     />
   );
 }
