@@ -30,6 +30,7 @@ export { Fieldset } from './Field/Fieldset';
 export {
   FormAmountField,
   FormDateField,
+  FormNoteField,
   FormPaymentMethodPicker,
   FormQuantityField,
   FormSegmentedControl,

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { useLayout } from '../../theme';
 
 /** Stacks form fields. While `isDisabled`, none of them can be touched or typed in. */
 export function Fieldset({ isDisabled, children }) {
+  const { gap } = useLayout();
+
   useEffect(() => {
     if (isDisabled) {
       Keyboard.dismiss();
@@ -12,13 +14,12 @@ export function Fieldset({ isDisabled, children }) {
   }, [isDisabled]);
 
   return (
-    <View aria-disabled={isDisabled} style={[styles.fields, isDisabled && styles.disabled]}>
+    <View aria-disabled={isDisabled} style={[{ gap }, isDisabled && styles.disabled]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
   disabled: { opacity: 0.6, pointerEvents: 'none' },
 });

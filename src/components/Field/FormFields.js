@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { DateField } from '../Date/DateField';
 import { SwitchRow } from '../ListItem/SwitchRow';
 import { PaymentMethodPicker } from '../PaymentMethodPicker/PaymentMethodPicker';
@@ -33,6 +34,11 @@ export function FormTextField({ onChangeText, ...props }) {
   const { componentProps, inputProps, error } = useField({ ...props, onChange: onChangeText });
   const { onChange, ...textProps } = componentProps;
   return <TextField {...inputProps} {...textProps} onChangeText={onChange} error={error} />;
+}
+
+export function FormNoteField(props) {
+  const { t } = useTranslation('common');
+  return <FormTextField name="note" label={t('note')} maxLength={MAX_NOTE_LENGTH} {...props} />;
 }
 
 /** The rules' `validate` functions receive only a decimal string or ''. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_LOGIN_IDENTIFIER_LENGTH = 254;
-const MAX_NAME_LENGTH = 100;
 const MAX_CODE_LENGTH = 40;
 
 export const NOT_BLANK = { validate: value => value.trim() !== '' };

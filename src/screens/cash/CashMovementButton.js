@@ -3,18 +3,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   Button,
   Fieldset,
   FormAmountField,
+  FormNoteField,
   FormPaymentMethodPicker,
   FormSegmentedControl,
-  FormTextField,
   Sheet,
   showToast,
+  SubmitFooter,
   Text,
 } from '../../components';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -36,7 +35,7 @@ export function CashMovementButton(buttonProps) {
   const { control } = form;
   const [kind, amount] = form.watch(['kind', 'amount']);
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async values => {
+  const submission = useFormSubmit(form, async values => {
     await mutateAsync({ ...values, store_id: session.storeId });
     setIsOpen(false);
     form.reset();
@@ -56,15 +55,11 @@ export function CashMovementButton(buttonProps) {
         onClose={() => setIsOpen(false)}
         title={t('movement.title')}
         footer={
-          <>
-            {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
-            <Button
-              label={isRequestFrozen ? t('common:retry') : t(`movement.save.${kind}`)}
-              amount={amount ? formatMoney(amount) : undefined}
-              isLoading={isSubmitting}
-              onPress={submit}
-            />
-          </>
+          <SubmitFooter
+            submission={submission}
+            label={isRequestFrozen ? t('common:retry') : t(`movement.save.${kind}`)}
+            amount={amount ? formatMoney(amount) : undefined}
+          />
         }
       >
         <Fieldset isDisabled={isRequestFrozen}>
@@ -83,12 +78,7 @@ export function CashMovementButton(buttonProps) {
             rules={POSITIVE_AMOUNT_RULES}
           />
           <FormPaymentMethodPicker control={control} name="method" label={t('method')} />
-          <FormTextField
-            control={control}
-            name="note"
-            label={t('common:note')}
-            maxLength={MAX_NOTE_LENGTH}
-          />
+          <FormNoteField control={control} />
         </Fieldset>
       </Sheet>
     </>

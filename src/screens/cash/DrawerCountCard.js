@@ -7,11 +7,10 @@ import {
   Fieldset,
   Figure,
   FormAmountField,
-  FormTextField,
+  FormNoteField,
   Row,
   Text,
 } from '../../components';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useFormat } from '../../context/FormatContext';
 import { spacing } from '../../theme';
 import { subtractAmounts } from '../../utils/money';
@@ -44,12 +43,7 @@ export function DrawerCountCard({ control, expectedCash, isDisabled }) {
             <VarianceBadge variance={subtractAmounts(countedCash, expectedCash)} />
           </Row>
         ) : null}
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('common:note')}
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <FormNoteField control={control} />
       </Fieldset>
     </Card>
   );

@@ -5,16 +5,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
-  Button,
   Card,
+  FormNoteField,
   FormSegmentedControl,
   FormTextField,
   Screen,
   showToast,
+  SubmitFooter,
 } from '../../components';
 import { TIERS } from '../../constants/domain';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '../../constants/limits';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -25,9 +25,6 @@ import { createUuid } from '../../utils/ids';
 import { CreditFields } from './CreditFields';
 import { toCreateRequest, toFormValues, toUpdateRequest } from './customerForm';
 import { MissingCustomer } from './MissingCustomer';
-
-const MAX_NAME_LENGTH = 100;
-const MAX_PHONE_LENGTH = 40;
 
 const CustomerForm = observer(function CustomerForm({ customer }) {
   const { t } = useTranslation('customers');
@@ -53,7 +50,7 @@ const CustomerForm = observer(function CustomerForm({ customer }) {
     }
   }
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, saveCustomer, {
+  const submission = useFormSubmit(form, saveCustomer, {
     opening_balance: { invalid_state: t('form.openingBalanceFinal') },
     opening_balance_date: { invalid_request: t('errors:invalid_field') },
   });
@@ -62,12 +59,7 @@ const CustomerForm = observer(function CustomerForm({ customer }) {
     <Screen
       title={customer ? t('form.editTitle') : t('form.newTitle')}
       backIcon="close"
-      footer={
-        <>
-          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
-          <Button label={t('form.save')} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter submission={submission} label={t('form.save')} />}
     >
       <Card gap={spacing.md}>
         <FormTextField
@@ -92,13 +84,7 @@ const CustomerForm = observer(function CustomerForm({ customer }) {
           label={t('form.tier')}
           options={TIERS.map(tier => ({ value: tier, label: t(`common:tier.${tier}`) }))}
         />
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('common:note')}
-          multiline
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <FormNoteField control={control} multiline />
       </Card>
       {session.isManager ? <CreditFields control={control} customer={customer} /> : null}
     </Screen>

@@ -6,11 +6,10 @@ import {
   Banner,
   Button,
   Fieldset,
+  FormNoteField,
   FormPaymentMethodPicker,
-  FormTextField,
   Sheet,
 } from '../../components';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { getErrorMessage } from '../../utils/errors';
@@ -69,12 +68,7 @@ export function DebtPaymentSheet({ customer, draft, isVisible, onClose, onRecord
       <Fieldset isDisabled={isSubmitting}>
         <SettlementAmountField control={control} label={t('payment.amount')} balance={balance} />
         <FormPaymentMethodPicker control={control} name="method" label={t('payment.method')} />
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('common:note')}
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <FormNoteField control={control} />
       </Fieldset>
       {errors.root ? <Banner tone="error" message={errors.root.message} /> : null}
     </Sheet>

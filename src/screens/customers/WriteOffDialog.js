@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, Fieldset, FormTextField, showToast } from '../../components';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
+import { ConfirmDialog, Fieldset, FormNoteField, showToast } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useCreateWriteOff } from '../../queries/payments';
 import { getErrorMessage } from '../../utils/errors';
@@ -46,12 +45,7 @@ export function WriteOffDialog({ customer, isVisible, onClose }) {
           label={t('writeOff.amount')}
           balance={customer.balance}
         />
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('reason')}
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <FormNoteField control={control} label={t('reason')} />
       </Fieldset>
     </ConfirmDialog>
   );

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components';
-
-export const MAX_NOTE_LENGTH = 500;
+import { MAX_PURCHASING_NOTE_LENGTH } from '../../constants/limits';
 
 /** The optional `note` of a react-hook-form form. */
 export function NoteField({ control, isDisabled, placeholder }) {
@@ -16,7 +15,7 @@ export function NoteField({ control, isDisabled, placeholder }) {
       icon="note-text-outline"
       accessibilityLabel={t('note')}
       placeholder={placeholder ?? t('note')}
-      maxLength={MAX_NOTE_LENGTH}
+      maxLength={MAX_PURCHASING_NOTE_LENGTH}
       editable={!isDisabled}
     />
   );

@@ -6,20 +6,18 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppBarAction,
-  Banner,
-  Button,
   Card,
   DetailSkeleton,
   Fieldset,
   FormAmountField,
   FormDateField,
+  FormNoteField,
   FormPaymentMethodPicker,
-  FormTextField,
   QueryState,
   Screen,
   showToast,
+  SubmitFooter,
 } from '../../components';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -65,7 +63,7 @@ const ExpenseForm = observer(function ExpenseForm({ expense, onDone, onDirtyChan
     finish(t('saved'));
   }
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, saveExpense, {
+  const submission = useFormSubmit(form, saveExpense, {
     date: { invalid_request: t('errors:invalid_field') },
   });
 
@@ -84,15 +82,11 @@ const ExpenseForm = observer(function ExpenseForm({ expense, onDone, onDirtyChan
         ) : null
       }
       footer={
-        <>
-          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
-          <Button
-            label={create.isRequestFrozen ? t('common:retry') : t('save')}
-            amount={amount ? formatMoney(amount) : undefined}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitFooter
+          submission={submission}
+          label={create.isRequestFrozen ? t('common:retry') : t('save')}
+          amount={amount ? formatMoney(amount) : undefined}
+        />
       }
     >
       <Card>
@@ -112,12 +106,7 @@ const ExpenseForm = observer(function ExpenseForm({ expense, onDone, onDirtyChan
             maximumDate={getToday()}
           />
           <FormPaymentMethodPicker control={control} name="method" label={t('method')} />
-          <FormTextField
-            control={control}
-            name="note"
-            label={t('common:note')}
-            maxLength={MAX_NOTE_LENGTH}
-          />
+          <FormNoteField control={control} />
         </Fieldset>
       </Card>
       {expense ? (

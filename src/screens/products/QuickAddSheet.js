@@ -2,10 +2,17 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, FieldFrame, QuantityGrid, Row, Sheet, showToast } from '../../components';
+import {
+  Divider,
+  FieldFrame,
+  Fieldset,
+  QuantityGrid,
+  Row,
+  Sheet,
+  showToast,
+} from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { FieldSet } from './FieldSet';
 import { CodeField, NameField, PriceFields } from './form/DetailFields';
 import { PhotoField } from './form/PhotoField';
 import { SaveActions } from './form/SaveActions';
@@ -78,7 +85,7 @@ export const QuickAddSheet = observer(function QuickAddSheet({
       title={t('form.newTitle')}
       footer={<SaveActions editor={editor} />}
     >
-      <FieldSet isLocked={editor.isLocked}>
+      <Fieldset isDisabled={editor.isLocked}>
         <PhotoField control={control} />
         <Row align="flex-start">
           <NameField control={control} flex={1.6} />
@@ -89,7 +96,7 @@ export const QuickAddSheet = observer(function QuickAddSheet({
         {hasOpeningStock && session.hasPermission('stocktake') ? (
           <OpeningStockGrid control={control} />
         ) : null}
-      </FieldSet>
+      </Fieldset>
     </Sheet>
   );
 });

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField, Banner, TextField } from '../../components';
+import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 
@@ -41,7 +42,7 @@ export const NoteField = observer(function NoteField() {
       placeholder={t('notePlaceholder')}
       value={current.note}
       onChangeText={current.setNote}
-      maxLength={1000}
+      maxLength={MAX_NOTE_LENGTH}
       returnKeyType="done"
       isQuiet
     />

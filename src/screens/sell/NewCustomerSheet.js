@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, FormSegmentedControl, FormTextField, Sheet } from '../../components';
 import { TIERS } from '../../constants/domain';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { createUuid } from '../../utils/ids';
@@ -53,14 +54,14 @@ export function NewCustomerSheet({ isVisible, initialText, onClose, onCreated })
         name="name"
         label={t('common:name')}
         rules={{ validate: name => name.trim() !== '' || t('common:validation.required') }}
-        maxLength={100}
+        maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
       />
       <FormTextField
         control={control}
         name="phone"
         label={t('customer.phone')}
-        maxLength={40}
+        maxLength={MAX_PHONE_LENGTH}
         inputMode="tel"
       />
       <FormSegmentedControl

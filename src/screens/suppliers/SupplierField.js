@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, PickerField, SearchBar, Sheet } from '../../components';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSaveSupplier, useSuppliers } from '../../queries/suppliers';
 import { spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils/text';
 import { SubmitActions } from '../documentLines/SubmitActions';
 import { useSubmission } from '../documentLines/useSubmission';
-import { MAX_NAME_LENGTH } from './limits';
 import { SupplierList } from './SupplierList';
 
 /** Typing a name that no supplier has offers to add it, so a first purchase needs no other screen. */

@@ -3,17 +3,20 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FormAmountField, FormTextField, Screen, showToast } from '../../components';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PHONE_LENGTH,
+  MAX_PURCHASING_NOTE_LENGTH,
+} from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useSaveSupplier, useSupplier } from '../../queries/suppliers';
 import { spacing } from '../../theme';
 import { isPositiveAmount, ZERO_AMOUNT } from '../../utils/money';
 import { LoadedScreen } from '../documentLines/LoadedScreen';
-import { MAX_NOTE_LENGTH } from '../documentLines/NoteField';
 import { SubmitActions } from '../documentLines/SubmitActions';
 import { useSubmission } from '../documentLines/useSubmission';
 import { DeleteSupplierAction } from './DeleteSupplierAction';
-import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from './limits';
 
 function getDefaultValues({
   name = '',
@@ -90,7 +93,7 @@ const SupplierForm = observer(function SupplierForm({ navigation, supplier }) {
           name="note"
           label={t('common:note')}
           placeholder={t('form.notePlaceholder')}
-          maxLength={MAX_NOTE_LENGTH}
+          maxLength={MAX_PURCHASING_NOTE_LENGTH}
           multiline
         />
       </Card>

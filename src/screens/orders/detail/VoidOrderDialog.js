@@ -11,12 +11,11 @@ import {
   Text,
   TextField,
 } from '../../../components';
+import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { useVoidOrder, useVoidPreview } from '../../../queries/orders';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errors';
 import { VoidOutcome } from './VoidOutcome';
-
-const MAX_REASON_LENGTH = 1000;
 
 /** It has no default, because either wrong answer leaves the stock wrong. */
 function RestockQuestion({ value, onChange }) {
@@ -90,7 +89,7 @@ export function VoidOrderDialog({ order, isVisible, onClose, onCopy }) {
         label={t('void.reason')}
         value={reason}
         onChangeText={setReason}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
       />
     </ConfirmDialog>
   );

@@ -2,11 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailSkeleton, QueryState, Row, Screen, showToast } from '../../../components';
+import {
+  Card,
+  DetailSkeleton,
+  Fieldset,
+  QueryState,
+  Row,
+  Screen,
+  showToast,
+} from '../../../components';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useProduct } from '../../../queries/products';
 import { spacing } from '../../../theme';
-import { FieldSet } from '../FieldSet';
 import { CategoryField, CodeField, NameField, PriceFields } from './DetailFields';
 import { PhotoField } from './PhotoField';
 import { ArchiveAction, DeleteButton } from './ProductStatusActions';
@@ -43,7 +50,7 @@ function ProductForm({ product }) {
       action={product && <ArchiveAction product={product} onDone={close} />}
       footer={<SaveActions editor={editor} />}
     >
-      <FieldSet isLocked={editor.isLocked}>
+      <Fieldset isDisabled={editor.isLocked}>
         <PhotoField control={control} />
         <Card gap={spacing.md}>
           <NameField control={control} isRequired />
@@ -58,7 +65,7 @@ function ProductForm({ product }) {
         </Card>
         <StockSettings editor={editor} isNew={!product} />
         {product && <DeleteButton product={product} onDone={closeAll} />}
-      </FieldSet>
+      </Fieldset>
     </Screen>
   );
 }

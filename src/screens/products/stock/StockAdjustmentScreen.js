@@ -8,6 +8,7 @@ import {
   Card,
   countUnits,
   FieldFrame,
+  Fieldset,
   QuantityGrid,
   Screen,
   SegmentedControl,
@@ -20,7 +21,6 @@ import { useCreateStockAdjustment } from '../../../queries/stock';
 import { getErrorMessage, getFailingLines } from '../../../utils/errors';
 import { formatVariantName } from '../../../utils/text';
 import { CachedProduct } from '../CachedProduct';
-import { FieldSet } from '../FieldSet';
 import { ProductHeading } from '../ProductHeading';
 import { selectStockedVariants, useStoreStock } from './useStoreStock';
 
@@ -94,7 +94,7 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
   return (
     <Screen title={t('adjustment.title')} subtitle={store.name} backIcon="close" footer={footer}>
       <ProductHeading product={product} />
-      <FieldSet isLocked={adjustment.isPending || adjustment.isRequestFrozen}>
+      <Fieldset isDisabled={adjustment.isPending || adjustment.isRequestFrozen}>
         <FieldFrame helper={t(sign > 0 ? 'adjustment.increaseHint' : 'adjustment.decreaseHint')}>
           <SegmentedControl
             options={Object.keys(SIGNS_BY_REASON).map(value => ({
@@ -114,7 +114,7 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
             hasSizeRuns={reason === 'opening_stock'}
           />
         </Card>
-      </FieldSet>
+      </Fieldset>
     </Screen>
   );
 });
