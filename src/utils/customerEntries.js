@@ -2,6 +2,7 @@ import { groupBy } from 'lodash';
 
 import { i18n } from '../i18n';
 import { isNegativeAmount, isPositiveAmount, sumAmounts } from './money';
+import { joinDetails } from './text';
 
 // The wording of customer ledger entries, shared by the screens and the printed statement.
 
@@ -54,7 +55,7 @@ export function sumEntriesByKind(entries) {
 }
 
 export const describeCustomer = ({ tier, phone }) =>
-  [i18n.t(`common:tier.${tier}`), phone].filter(Boolean).join(' · ');
+  joinDetails(i18n.t(`common:tier.${tier}`), phone);
 
 export const getAllocationTitle = ({ order_number: number }) =>
   number ? i18n.t('customers:entry.order', { number }) : i18n.t('customers:entry.opening_balance');

@@ -27,6 +27,9 @@ export function getShortReference(clientUuid) {
   return clientUuid.slice(0, SHORT_REFERENCE_LENGTH).toUpperCase();
 }
 
+/** Returns "A-12 · Today", leaving out the `details` that are absent. */
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
+
 /** Returns "Indigo 32". A variant may lack a colour, a size or both. */
 export function formatVariantName({ color, size }) {
   return [color, size].filter(Boolean).join(' ');

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_LINE_QTY } from '../../constants/limits';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { sizes, spacing, useLayout } from '../../theme';
-import { formatVariantName } from '../../utils/text';
+import { formatVariantName, joinDetails } from '../../utils/text';
 import { FormScrollView } from '../FormScrollView/FormScrollView';
 import { Column, Divider, Row } from '../Layout/Layout';
 import { Stepper } from '../Stepper/Stepper';
@@ -113,8 +113,7 @@ export function QuantityGrid({
         <Row style={[styles.stepperRow, isScrollable && styles.pinnedStepperRow]}>
           <Column flex>
             <Text weight="semibold" numberOfLines={1}>
-              {[steppedVariant.color, steppedVariant.size].filter(Boolean).join(' · ') ||
-                t('grid.quantity')}
+              {joinDetails(steppedVariant.color, steppedVariant.size) || t('grid.quantity')}
             </Text>
             <Text variant="caption" color="textSecondary">
               {t('grid.tapHint')}

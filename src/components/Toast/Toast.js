@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { makeStyles, radii, sizes, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
 import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
@@ -21,6 +22,8 @@ export function showToast(message, { tone = 'success' } = {}) {
   Toast.show({ type: 'message', text1: message, props: { tone }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const showErrorToast = error => showToast(getErrorMessage(error), { tone: 'error' });
 
 function ToastMessage({ message, tone }) {
   const styles = useStyles();

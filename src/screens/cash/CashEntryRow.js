@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListItem, Text } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { isPositiveAmount } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import { CASH_ENTRY_ICONS, getCashEntrySubject, getCashEntryTitle } from './describeCashEntry';
 
 export function CashEntryRow({ entry, isSelected, onPress }) {
@@ -13,7 +14,7 @@ export function CashEntryRow({ entry, isSelected, onPress }) {
     t(`common:method.${entry.method}`),
     entry.created_by_name,
   ];
-  const lines = [getCashEntrySubject(entry), details.filter(Boolean).join(' · ')];
+  const lines = [getCashEntrySubject(entry), joinDetails(...details)];
 
   return (
     <ListItem

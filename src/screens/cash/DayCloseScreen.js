@@ -22,6 +22,7 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useCashDrawer, useCreateDayClose, useDayCloses } from '../../queries/cash';
 import { getErrorMessage } from '../../utils/errors';
 import { compareAmounts, subtractAmounts } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import { UnsyncedNotice } from '../customers/UnsyncedNotice';
 import { CashMovementButton } from './CashMovementButton';
 import { DrawerCountCard } from './DrawerCountCard';
@@ -34,7 +35,7 @@ function DayCloseRow({ dayClose }) {
     <ListItem
       icon="cash-register"
       title={formatRelativeDateTime(dayClose.created_at)}
-      subtitle={[dayClose.created_by_name, dayClose.note].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(dayClose.created_by_name, dayClose.note)}
       value={formatMoney(dayClose.counted_cash)}
       valueCaption={<VarianceBadge isDense variance={dayClose.variance} />}
     />

@@ -13,7 +13,7 @@ import {
   QueryState,
   Screen,
   SectionHeader,
-  showToast,
+  showErrorToast,
 } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
@@ -22,7 +22,6 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { useDebtorStatements, useDebtSummary } from '../../queries/statements';
 import { spacing } from '../../theme';
 import { getMonthRange } from '../../utils/dates';
-import { getErrorMessage } from '../../utils/errors';
 import { AgeingBar } from './AgeingBar';
 import { CustomerDetail } from './CustomerDetailScreen';
 import { CustomerRow } from './CustomerRow';
@@ -41,7 +40,7 @@ const PrintAllActions = observer(function PrintAllActions({ debtorCount }) {
   async function printStatements() {
     const { data: statements, error } = await statementsQuery.refetch();
     if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     } else if (statements.length > 0) {
       await printer.print(statements);
     }

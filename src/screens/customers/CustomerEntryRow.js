@@ -7,6 +7,7 @@ import { useStores } from '../../context/StoresContext';
 import { useDocumentLink } from '../../hooks/useDocumentLink';
 import { getEntryDetails, getEntryTitle } from '../../utils/customerEntries';
 import { isNegativeAmount } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 
 export const ENTRY_ICONS = {
   opening_balance: { icon: 'book-open-outline', iconTone: 'neutral' },
@@ -33,7 +34,7 @@ export const CustomerEntryRow = observer(function CustomerEntryRow({ entry }) {
     <ListItem
       {...ENTRY_ICONS[entry.kind]}
       title={getEntryTitle(entry)}
-      subtitle={[formatRelativeDate(entry.date), mainDetail].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatRelativeDate(entry.date), mainDetail)}
       value={formatMoney(entry.amount, { signed: true })}
       valueColor={isNegativeAmount(entry.amount) ? 'success' : 'text'}
       valueCaption={t('runningBalance', { amount: formatMoney(entry.running_balance) })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListItem, StatusBadge } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useDocumentLink } from '../../hooks/useDocumentLink';
+import { joinDetails } from '../../utils/text';
 import { ENTRY_ICONS } from './CustomerEntryRow';
 
 export function PaymentRow({ payment }) {
@@ -20,7 +21,7 @@ export function PaymentRow({ payment }) {
     <ListItem
       {...ENTRY_ICONS[payment.voided ? 'void' : entryKind]}
       title={t(`payment.kind.${payment.kind}`)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={formatMoney(payment.amount)}
       valueColor={payment.voided ? 'textSecondary' : 'text'}
       valueCaption={

@@ -7,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 import {
   AppBarAction,
   Card,
-  DetailSkeleton,
   Fieldset,
   FormAmountField,
   FormDateField,
   FormNoteField,
   FormPaymentMethodPicker,
-  QueryState,
+  LoadedScreen,
   Screen,
   showToast,
   SubmitFooter,
@@ -125,12 +124,10 @@ function StoredExpenseForm({ expenseId, ...formProps }) {
   const { t } = useTranslation('expenses');
   const query = useExpense(expenseId);
 
-  return query.data ? (
-    <ExpenseForm {...formProps} expense={query.data} />
-  ) : (
-    <Screen title={t('editTitle')} backIcon="close" isScrollable={false}>
-      <QueryState query={query} skeleton={<DetailSkeleton isInset />} />
-    </Screen>
+  return (
+    <LoadedScreen query={query} title={t('editTitle')} backIcon="close">
+      {expense => <ExpenseForm {...formProps} expense={expense} />}
+    </LoadedScreen>
   );
 }
 

@@ -23,6 +23,7 @@ import { useExpenseCategories, useExpenses } from '../../queries/expenses';
 import { useLayout } from '../../theme';
 import { getMonthRange } from '../../utils/dates';
 import { groupIntoDateSections } from '../../utils/dateSections';
+import { joinDetails } from '../../utils/text';
 import { ConnectionBanner } from '../queue/ConnectionBanner';
 import { ExpenseEditor } from './ExpenseFormScreen';
 
@@ -34,7 +35,7 @@ function ExpenseRow({ expense, isSelected, onPress }) {
     <ListItem
       icon="wallet-outline"
       title={expense.category}
-      subtitle={[t(`method.${expense.method}`), expense.note].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t(`method.${expense.method}`), expense.note)}
       value={formatMoney(expense.amount)}
       isSelected={isSelected}
       onPress={onPress}

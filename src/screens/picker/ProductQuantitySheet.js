@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { countUnits, getActiveVariants, QuantitySheet } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { multiplyAmount } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import { PriceEditor } from './PriceEditor';
 import { useStockReader } from './useStockReader';
 
@@ -64,7 +65,7 @@ export const ProductQuantitySheet = observer(function ProductQuantitySheet({
       onModalHide={onModalHide}
       onRemove={onRemove && (() => onRemove(product))}
       product={product}
-      subtitle={[product.code, stockCaption].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(product.code, stockCaption)}
       amount={price && formatMoney(multiplyAmount(price, countUnits(product.variants, quantities)))}
       quantities={quantities}
       onChange={changes => onChange(changes, product)}

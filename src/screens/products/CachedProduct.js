@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import { DetailSkeleton, QueryState, Screen } from '../../components';
+import { LoadedScreen } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useProduct } from '../../queries/products';
 
@@ -11,14 +11,10 @@ import { useProduct } from '../../queries/products';
 export const CachedProduct = observer(function CachedProduct({ productId, title, children }) {
   const cachedProduct = useStores().catalog.getProduct(productId);
   const query = useProduct(productId, { enabled: !cachedProduct });
-  const product = cachedProduct ?? query.data;
 
-  if (product) {
-    return children(product);
-  }
   return (
-    <Screen title={title} isScrollable={false}>
-      <QueryState query={query} skeleton={<DetailSkeleton />} />
-    </Screen>
+    <LoadedScreen query={{ ...query, data: cachedProduct ?? query.data }} title={title}>
+      {children}
+    </LoadedScreen>
   );
 });

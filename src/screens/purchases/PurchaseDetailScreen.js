@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, Screen, SectionHeader, SegmentedControl } from '../../components';
+import { ListCard, LoadedScreen, Screen, SectionHeader, SegmentedControl } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { usePurchase } from '../../queries/purchases';
+import { joinDetails } from '../../utils/text';
 import { LineList } from '../documentLines/LineList';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { ProductLines } from '../documentLines/ProductLines';
 import { SupplierEntryRow } from '../suppliers/SupplierEntryRow';
 import { PurchaseActions } from './PurchaseActions';
@@ -96,9 +96,10 @@ export function PurchaseDetail({ purchaseId }) {
       {purchase => (
         <Screen
           title={t('detail.title', { number: purchase.number })}
-          subtitle={[formatRelativeDateTime(purchase.created_at), purchase.created_by_name]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails(
+            formatRelativeDateTime(purchase.created_at),
+            purchase.created_by_name,
+          )}
           action={purchase.status !== 'cancelled' && <PurchaseShareAction purchase={purchase} />}
           footer={purchase.status !== 'cancelled' && <PurchaseActions purchase={purchase} />}
           isScrollable={false}

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Screen, showToast } from '../../components';
+import { Banner, Card, LoadedScreen, Screen, showToast } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { usePurchase, useSavePurchase } from '../../queries/purchases';
 import { LineEditor } from '../documentLines/LineEditor';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { NoteField } from '../documentLines/NoteField';
 import { SubmitActions } from '../documentLines/SubmitActions';
 import { useEditableLines } from '../documentLines/useEditableLines';

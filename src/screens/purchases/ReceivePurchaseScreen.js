@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '../../components';
+import { Banner, Button, LoadedScreen } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { usePurchase, useReceivePurchase } from '../../queries/purchases';
 import { LineCountForm } from '../documentLines/LineCountForm';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { CostOfferSheet } from './CostOfferSheet';
 import { formatLinesCost, getOutstandingQty, toLineQuantities } from './purchaseLines';
 import { useCostOffer } from './useCostOffer';

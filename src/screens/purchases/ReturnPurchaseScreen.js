@@ -1,11 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
+import { Banner, LoadedScreen } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { usePurchase, useReturnPurchase } from '../../queries/purchases';
 import { LineCountForm } from '../documentLines/LineCountForm';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { NoteField } from '../documentLines/NoteField';
 import { formatLinesCost, getReturnableQty, toLineQuantities } from './purchaseLines';
 

@@ -3,11 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, Row, showToast } from '../../components';
+import { Button, ConfirmDialog, Row, showErrorToast, showToast } from '../../components';
 import { useStores } from '../../context/StoresContext';
-import { getErrorMessage } from '../../utils/errors';
-
-const showError = error => showToast(getErrorMessage(error), { tone: 'error' });
 
 export const EntryActions = observer(function EntryActions({
   entry,
@@ -34,11 +31,11 @@ export const EntryActions = observer(function EntryActions({
   const retry = useMutation({
     mutationFn: () => queue.retryEntry(clientUuid, correctedRequest),
     onSuccess: reportRetry,
-    onError: showError,
+    onError: showErrorToast,
   });
   const discard = useMutation({
     mutationFn: () => queue.discardEntry(clientUuid),
-    onError: showError,
+    onError: showErrorToast,
   });
 
   function closeDialog(isConfirmed) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ListItem } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
+import { joinDetails } from '../../utils/text';
 import { describeRejection } from './describeRejection';
 import { EntryStatusBadge } from './EntryStatusBadge';
 
@@ -26,7 +27,7 @@ export const QueueRow = observer(function QueueRow({ entry }) {
   return (
     <ListItem
       title={entry.customerName ?? t('common:walkIn')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={kind === 'customer' ? undefined : format.formatMoney(entry.amount)}
       valueCaption={<EntryStatusBadge status={entry.status} />}
       onPress={() =>

@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, CardList, EmptyState, Screen, showToast } from '../../components';
+import { Banner, Button, CardList, EmptyState, Screen, showErrorToast } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useRefresh } from '../../hooks/useRefresh';
-import { getErrorMessage } from '../../utils/errors';
 import { ConnectionBanner } from './ConnectionBanner';
 import { QueueRow } from './QueueRow';
 import { sortEntries } from './sortEntries';
@@ -16,7 +15,7 @@ export const QueueScreen = observer(function QueueScreen() {
   const { refresh, isRefreshing } = useRefresh(synchronize);
   const retryAll = useMutation({
     mutationFn: queue.retryAllEntries,
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
   const canRetry = connection.isOnline && queue.entries.some(queue.canSubmit);
   const count = queue.unreadableCount;

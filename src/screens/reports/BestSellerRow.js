@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, ProgressBar, Row, Text, Touchable } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { spacing } from '../../theme';
-import { ProductThumbnail } from './ProductThumbnail';
+import { ProductThumbnail } from '../products/ProductThumbnail';
 
 /** A ranked product whose bar is its share of `topUnitCount`. It opens the product's breakdown. */
 export function BestSellerRow({ item, rank, topUnitCount, scope, style }) {

@@ -5,7 +5,7 @@ import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useNegativeStock } from '../../queries/reports';
 import { formatVariantName } from '../../utils/text';
-import { ProductThumbnail } from './ProductThumbnail';
+import { ProductThumbnail } from '../products/ProductThumbnail';
 import { ReportState } from './ReportState';
 import { useScopeName } from './useScopeName';
 

@@ -18,7 +18,7 @@ import { useStores } from '../../context/StoresContext';
 import { useVariantSales } from '../../queries/reports';
 import { spacing } from '../../theme';
 import { sumAmounts } from '../../utils/money';
-import { ProductThumbnail } from './ProductThumbnail';
+import { ProductThumbnail } from '../products/ProductThumbnail';
 import { RangeReportScreen } from './RangeReportScreen';
 
 /** Units sold for each value of `option`, in the product's order, the unsold values included. */

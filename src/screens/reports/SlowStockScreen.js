@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList, Chip, ChipRow, EmptyState, ListItem, Screen } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useSlowStock } from '../../queries/reports';
-import { ProductThumbnail } from './ProductThumbnail';
+import { ProductThumbnail } from '../products/ProductThumbnail';
 import { ReportState } from './ReportState';
 import { useScopeName } from './useScopeName';
 

@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useRestockSuggestions } from '../../queries/restock';
+import { joinDetails } from '../../utils/text';
 import { RestockTable } from './RestockTable';
 import { buildPurchaseParams, getSuggestedQty } from './suggestions';
 
@@ -35,7 +36,7 @@ const RestockRow = observer(function RestockRow({ suggestion, isChecked, onToggl
         title={suggestion.product_name}
         subtitle={
           <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-            {[suggestion.product_code, suggestion.last_supplier_name].filter(Boolean).join(' · ')}
+            {joinDetails(suggestion.product_code, suggestion.last_supplier_name)}
           </Text>
         }
         value={suggestedQty > 0 ? t('common:pieceCount', { count: suggestedQty }) : undefined}

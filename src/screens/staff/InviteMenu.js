@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, showToast } from '../../components';
+import { OptionSheet, showErrorToast, showToast } from '../../components';
 import { useRevokeInvite } from '../../queries/staff';
-import { getErrorMessage } from '../../utils/errors';
 
 export function InviteMenu({ invite, ...sheetProps }) {
   const { t } = useTranslation('staff');
@@ -15,7 +14,7 @@ export function InviteMenu({ invite, ...sheetProps }) {
     revoke: () =>
       revokeInvite.mutate(invite.id, {
         onSuccess: () => showToast(t('invite.revoked')),
-        onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+        onError: showErrorToast,
       }),
   };
 

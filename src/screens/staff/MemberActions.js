@@ -7,7 +7,7 @@ import {
   ListCard,
   ListItem,
   Sheet,
-  showToast,
+  showErrorToast,
   Text,
 } from '../../components';
 import { useFormat } from '../../context/FormatContext';
@@ -30,7 +30,7 @@ export function MemberActions({ member }) {
   const showResetCode = () =>
     issueResetCode.mutate(member.id, {
       onSuccess: () => setOpenModal('resetCode'),
-      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     });
 
   return (

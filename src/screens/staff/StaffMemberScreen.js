@@ -3,14 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  DetailSkeleton,
-  QueryState,
-  Screen,
-  showToast,
-  SubmitFooter,
-} from '../../components';
+import { Banner, LoadedScreen, Screen, showToast, SubmitFooter } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -77,12 +70,10 @@ export function StaffMemberDetail({ memberId, onDirtyChange }) {
   const { t } = useTranslation('staff');
   const query = useStaffMember(memberId);
 
-  return query.data ? (
-    <MemberEditor key={memberId} member={query.data} onDirtyChange={onDirtyChange} />
-  ) : (
-    <Screen title={t('member.title')} isScrollable={false}>
-      <QueryState query={query} skeleton={<DetailSkeleton />} />
-    </Screen>
+  return (
+    <LoadedScreen query={query} title={t('member.title')}>
+      {member => <MemberEditor key={memberId} member={member} onDirtyChange={onDirtyChange} />}
+    </LoadedScreen>
   );
 }
 

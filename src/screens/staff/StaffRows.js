@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListItem, StatusBadge } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
+import { joinDetails } from '../../utils/text';
 
 /** Returns "Clerk · Stall A, Stall B" for a member or an invite, naming the stores we know. */
 function useAccessSummary({ role, store_ids: storeIds }) {
@@ -11,7 +12,7 @@ function useAccessSummary({ role, store_ids: storeIds }) {
   const { session } = useStores();
   const storeNames = storeIds.flatMap(storeId => session.getStore(storeId)?.name ?? []);
   const stores = role === 'owner' ? t('allStores') : storeNames.join(', ');
-  return [t(`common:role.${role}`), stores].filter(Boolean).join(' · ');
+  return joinDetails(t(`common:role.${role}`), stores);
 }
 
 export const MemberRow = observer(function MemberRow({ member, isSelected, onPress }) {

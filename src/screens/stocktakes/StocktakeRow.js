@@ -5,7 +5,8 @@ import { Column, ListItem, ProgressBar, StatusBadge, Text } from '../../componen
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { spacing } from '../../theme';
-import { formatProgress, getScopeName, joinDetails } from './stocktakeText';
+import { joinDetails } from '../../utils/text';
+import { formatProgress, getScopeName } from './stocktakeText';
 
 const STYLES_BY_STATUS = {
   counting: { icon: 'clipboard-edit-outline', tone: 'primary' },

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmDialog, SummaryRow } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
-import { formatVariantName } from '../../utils/text';
-import { joinDetails } from './stocktakeText';
+import { formatVariantName, joinDetails } from '../../utils/text';
 
 const MAX_LISTED_COUNT = 100;
 

@@ -9,6 +9,7 @@ import {
   EmptyState,
   ListCard,
   ListItem,
+  LoadedScreen,
   QueryState,
   Screen,
   SegmentedControl,
@@ -18,7 +19,6 @@ import { usePurchases } from '../../queries/purchases';
 import { useSupplier, useSupplierEntries } from '../../queries/suppliers';
 import { isPositiveAmount } from '../../utils/money';
 import { HeadlineFigure } from '../documentLines/HeadlineFigure';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { PurchaseRow } from '../purchases/PurchaseRow';
 import { getBalanceDisplay } from './describeBalance';
 import { SupplierActions } from './SupplierActions';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '../../components';
 import { useFormat } from '../../context/FormatContext';
+import { joinDetails } from '../../utils/text';
 
 const ICONS = {
   receipt: { icon: 'truck-outline', iconTone: 'neutral' },
@@ -19,8 +20,8 @@ export function SupplierEntryRow({ entry, onPress }) {
   return (
     <ListItem
       {...ICONS[entry.kind]}
-      title={title.filter(Boolean).join(' · ')}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
+      title={joinDetails(...title)}
+      subtitle={joinDetails(...subtitle)}
       value={entry.amount && formatMoney(entry.amount, { signed: true })}
       valueColor={entry.kind === 'receipt' ? 'text' : 'success'}
       valueCaption={

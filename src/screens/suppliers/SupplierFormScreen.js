@@ -2,7 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormAmountField, FormTextField, Screen, showToast } from '../../components';
+import {
+  Button,
+  Card,
+  FormAmountField,
+  FormTextField,
+  LoadedScreen,
+  Screen,
+  showToast,
+} from '../../components';
 import {
   MAX_NAME_LENGTH,
   MAX_PHONE_LENGTH,
@@ -13,7 +21,6 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useSaveSupplier, useSupplier } from '../../queries/suppliers';
 import { spacing } from '../../theme';
 import { isPositiveAmount, ZERO_AMOUNT } from '../../utils/money';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { SubmitActions } from '../documentLines/SubmitActions';
 import { useSubmission } from '../documentLines/useSubmission';
 import { DeleteSupplierAction } from './DeleteSupplierAction';

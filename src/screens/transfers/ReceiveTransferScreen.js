@@ -1,10 +1,9 @@
 import { sumBy } from 'lodash';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
+import { Banner, LoadedScreen } from '../../components';
 import { useReceiveTransfer, useTransfer } from '../../queries/transfers';
 import { LineCountForm } from '../documentLines/LineCountForm';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 
 function ShortageBanner({ shortage }) {
   const { t } = useTranslation('transfers');

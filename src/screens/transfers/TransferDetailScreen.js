@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, SegmentedControl } from '../../components';
+import { Button, LoadedScreen, Screen, SegmentedControl } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { useChangeTransferStatus, useTransfer } from '../../queries/transfers';
+import { joinDetails } from '../../utils/text';
 import { LineList } from '../documentLines/LineList';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { ProductLines } from '../documentLines/ProductLines';
 import { DraftActions } from './DraftActions';
 import { TransferOverview } from './TransferOverview';
@@ -55,9 +55,7 @@ const TransferContent = observer(function TransferContent({ transfer, onRefresh,
   return (
     <Screen
       title={t('detailTitle', { number: transfer.number })}
-      subtitle={[formatRelativeDateTime(transfer.created_at), transfer.created_by_name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(formatRelativeDateTime(transfer.created_at), transfer.created_by_name)}
       footer={canSend ? <DraftActions transfer={transfer} sending={sending} /> : receiveButton}
       isScrollable={false}
     >

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Row, Screen, showToast } from '../../components';
+import { Banner, Button, LoadedScreen, Row, Screen, showToast } from '../../components';
 import { useStores } from '../../context/StoresContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useBusinessStores } from '../../queries/stores';
 import { useSaveTransfer, useTransfer } from '../../queries/transfers';
 import { LineEditor } from '../documentLines/LineEditor';
-import { LoadedScreen } from '../documentLines/LoadedScreen';
 import { NoteField } from '../documentLines/NoteField';
 import { SubmitActions } from '../documentLines/SubmitActions';
 import { useEditableLines } from '../documentLines/useEditableLines';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem } from '../../components';
 import { useFormat } from '../../context/FormatContext';
+import { joinDetails } from '../../utils/text';
 import { HeadlineFigure } from '../documentLines/HeadlineFigure';
 import { NoteRow } from '../documentLines/NoteRow';
 import { TransferStatusBadge } from './TransferStatusBadge';
@@ -10,7 +11,7 @@ import { TransferStatusBadge } from './TransferStatusBadge';
 function StoreStep({ icon, title, occurredAt, doneLabel, pendingLabel, memberName }) {
   const { formatRelativeDateTime } = useFormat();
   const subtitle = occurredAt
-    ? [doneLabel, formatRelativeDateTime(occurredAt), memberName].filter(Boolean).join(' · ')
+    ? joinDetails(doneLabel, formatRelativeDateTime(occurredAt), memberName)
     : pendingLabel;
 
   return (

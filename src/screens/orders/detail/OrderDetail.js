@@ -12,6 +12,7 @@ import {
 import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { getOrderLabel, groupOrderLines } from '../../../utils/orderLines';
+import { joinDetails } from '../../../utils/text';
 import { useDisplayedOrder } from './useDisplayedOrder';
 import { AddPaymentSheet } from './AddPaymentSheet';
 import { OrderButtons } from './OrderButtons';
@@ -38,9 +39,7 @@ const LoadedOrder = observer(function LoadedOrder({ order, entry, query, isNewSa
   return (
     <Screen
       title={t('detail.title', { number: getOrderLabel(order) })}
-      subtitle={[formatRelativeDateTime(order.sold_at), order.clerk_name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(formatRelativeDateTime(order.sold_at), order.clerk_name)}
       action={
         <AppBarAction
           icon="share-variant-outline"

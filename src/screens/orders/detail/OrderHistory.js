@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListCard, ListItem, Text } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { useDocumentLink } from '../../../hooks/useDocumentLink';
+import { joinDetails } from '../../../utils/text';
 import { listOrderEvents } from './orderEvents';
 
 const VALUE_COLORS = { success: 'success', neutral: 'textSecondary', warning: 'text' };
@@ -10,9 +11,7 @@ const VALUE_COLORS = { success: 'success', neutral: 'textSecondary', warning: 't
 function EventItem({ event }) {
   const { formatRelativeDateTime } = useFormat();
   const openDocument = useDocumentLink()(event.link?.type, event.link?.id);
-  const byline = [formatRelativeDateTime(event.occurredAt), event.memberName]
-    .filter(Boolean)
-    .join(' · ');
+  const byline = joinDetails(formatRelativeDateTime(event.occurredAt), event.memberName);
 
   return (
     <ListItem

@@ -14,6 +14,7 @@ import {
 import { useFormat } from '../../../context/FormatContext';
 import { useDocumentLink } from '../../../hooks/useDocumentLink';
 import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { EntryStatusBadge } from '../../queue/EntryStatusBadge';
 import { OrderStatusBadge } from '../OrderStatusBadge';
 
@@ -47,7 +48,7 @@ function CustomerItem({ order }) {
     <ListItem
       leading={<Avatar name={order.customer_name} size={36} />}
       title={order.customer_name ?? t('common:walkIn')}
-      subtitle={[t(`common:tier.${order.tier}`), balance].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t(`common:tier.${order.tier}`), balance)}
       hasChevron={Boolean(openCustomer)}
       onPress={openCustomer}
     />

@@ -17,6 +17,7 @@ import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOpenTab } from '../../../hooks/useOpenTab';
+import { joinDetails } from '../../../utils/text';
 import { ConnectionBanner } from '../../queue/ConnectionBanner';
 import { QueueSection } from '../../queue/QueueSection';
 import { OrderRow } from '../OrderRow';
@@ -54,7 +55,7 @@ const OrderSections = observer(function OrderSections({ filter, selectedId, onSe
   const sections = Object.entries(groupBy(orders, 'sold_date')).map(([date, data]) => {
     const dayTotal = totalsByDate[date];
     const orderCount = dayTotal && t('common:orderCount', { count: dayTotal.order_count });
-    const title = [formatRelativeDate(date), orderCount].filter(Boolean).join(' · ');
+    const title = joinDetails(formatRelativeDate(date), orderCount);
     return { key: date, title, trailing: dayTotal && formatMoney(dayTotal.total), data };
   });
 

@@ -1,17 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, getActiveVariants, showToast } from '../../../components';
+import { Banner, getActiveVariants, showErrorToast } from '../../../components';
 import { useStores } from '../../../context/StoresContext';
 import { useGenerateProductBarcodes } from '../../../queries/products';
-import { getErrorMessage } from '../../../utils/errors';
 
 export const MissingBarcodesBanner = observer(function MissingBarcodesBanner({ product }) {
   const { t } = useTranslation('products');
   const canGenerate = useStores().session.hasPermission('edit_products');
   const generation = useGenerateProductBarcodes(product.id);
   const missingCount = getActiveVariants(product).filter(variant => !variant.barcode).length;
-  const showError = error => showToast(getErrorMessage(error), { tone: 'error' });
 
   return missingCount > 0 ? (
     <Banner
@@ -19,7 +17,7 @@ export const MissingBarcodesBanner = observer(function MissingBarcodesBanner({ p
       icon="barcode-off"
       message={t('labels.missingBarcodes', { count: missingCount })}
       actionLabel={canGenerate && t(generation.isPending ? 'labels.generating' : 'labels.generate')}
-      onAction={() => generation.mutate(undefined, { onError: showError })}
+      onAction={() => generation.mutate(undefined, { onError: showErrorToast })}
     />
   ) : null;
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListItem } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { useDocumentLink } from '../../../hooks/useDocumentLink';
-import { formatVariantName } from '../../../utils/text';
+import { formatVariantName, joinDetails } from '../../../utils/text';
 
 const REASON_ICONS = {
   sale: 'shopping-outline',
@@ -30,8 +30,6 @@ function getCounterpartyLabel(t, { reason, ref_type: documentType, counterparty_
   return documentType === 'order' ? name ?? t('common:walkIn') : name;
 }
 
-const joinParts = parts => parts.filter(Boolean).join(' · ');
-
 export function HistoryRow({ entry, product }) {
   const { t } = useTranslation('products');
   const { formatNumber, formatTime } = useFormat();
@@ -45,10 +43,10 @@ export function HistoryRow({ entry, product }) {
     <ListItem
       icon={REASON_ICONS[entry.reason]}
       iconTone={isIncrease ? 'success' : 'neutral'}
-      title={joinParts([getReasonLabel(t, entry), entry.document_number])}
+      title={joinDetails(getReasonLabel(t, entry), entry.document_number)}
       subtitle={[
-        joinParts([getCounterpartyLabel(t, entry), onlyVariant && formatVariantName(onlyVariant)]),
-        joinParts([formatTime(entry.occurred_at), entry.created_by_name]),
+        joinDetails(getCounterpartyLabel(t, entry), onlyVariant && formatVariantName(onlyVariant)),
+        joinDetails(formatTime(entry.occurred_at), entry.created_by_name),
       ]
         .filter(Boolean)
         .join('\n')}

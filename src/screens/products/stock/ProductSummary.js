@@ -8,6 +8,7 @@ import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { useProduct } from '../../../queries/products';
 import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { ProductHeading } from '../ProductHeading';
 
 export const ProductSummary = observer(function ProductSummary({ product, stores }) {
@@ -26,11 +27,7 @@ export const ProductSummary = observer(function ProductSummary({ product, stores
   ].filter(price => price.amount);
 
   return (
-    <ProductHeading
-      product={product}
-      photoSize={80}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
-    >
+    <ProductHeading product={product} photoSize={80} subtitle={joinDetails(...subtitle)}>
       <View style={styles.prices}>
         {prices.map(({ label, amount }) => (
           <Text key={label} variant="bodySmall" color="textSecondary">

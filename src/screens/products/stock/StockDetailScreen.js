@@ -8,7 +8,7 @@ import { useStores } from '../../../context/StoresContext';
 import { useRouteNames } from '../../../hooks/useHasRoute';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { useStockHistory } from '../../../queries/stock';
-import { formatVariantName } from '../../../utils/text';
+import { formatVariantName, joinDetails } from '../../../utils/text';
 import { CachedProduct } from '../CachedProduct';
 import { HistoryList } from './HistoryList';
 import { ProductSummary } from './ProductSummary';
@@ -106,9 +106,7 @@ const LoadedStockDetail = observer(function LoadedStockDetail({ product }) {
     >
       <HistoryList
         header={header}
-        title={[t('history.title'), variant && formatVariantName(variant)]
-          .filter(Boolean)
-          .join(' · ')}
+        title={joinDetails(t('history.title'), variant && formatVariantName(variant))}
         history={history}
         product={product}
         onRefresh={refresh}

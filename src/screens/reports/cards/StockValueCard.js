@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, SummaryRow } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
-import { ProductThumbnail } from '../ProductThumbnail';
+import { ProductThumbnail } from '../../products/ProductThumbnail';
 import { CardLink, ReportCard } from './ReportCard';
 
 /** Without view_cost, `stock` has no values and the card shows unit counts. */

@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 
 import { Banner, Button, Inset, QuantitySheet, Screen, showToast } from '../../../components';
 import { useStores } from '../../../context/StoresContext';
-import { formatVariantName } from '../../../utils/text';
+import { formatVariantName, joinDetails } from '../../../utils/text';
 import { ProductPicker } from '../../picker';
-import { getScopeName, joinDetails } from '../stocktakeText';
+import { getScopeName } from '../stocktakeText';
 import { UnsavedCountBanners } from '../UnsavedCountBanners';
 import { CountProgress } from './CountProgress';
 import { RecountSheet } from './RecountSheet';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Row, Sheet, Stepper, Text } from '../../../components';
-import { ProductThumbnail } from '../../reports/ProductThumbnail';
-import { joinDetails } from '../stocktakeText';
+import { joinDetails } from '../../../utils/text';
+import { ProductThumbnail } from '../../products/ProductThumbnail';
 
 /** Replaces the count of one `line`. `onSave` receives the count, or null to clear it. */
 export function EditCountSheet({ line, onSave, onHidden }) {

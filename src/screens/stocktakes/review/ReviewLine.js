@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Column, Icon, Row, StatusBadge, Text, Touchable } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { makeStyles, radii, sizes, spacing, useLayout } from '../../../theme';
-import { ProductThumbnail } from '../../reports/ProductThumbnail';
-import { joinDetails } from '../stocktakeText';
+import { joinDetails } from '../../../utils/text';
+import { ProductThumbnail } from '../../products/ProductThumbnail';
 
 // Below this window width the photo gives its room to the name.
 const MIN_WIDTH_WITH_PHOTO = 375;

@@ -16,7 +16,8 @@ import {
 import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { useStocktakeTotals } from '../../../queries/stocktakes';
-import { formatProgress, getScopeName, joinDetails } from '../stocktakeText';
+import { joinDetails } from '../../../utils/text';
+import { formatProgress, getScopeName } from '../stocktakeText';
 import { UnsavedCountBanners } from '../UnsavedCountBanners';
 import { EditCountSheet } from './EditCountSheet';
 import { ReviewDialogs } from './ReviewDialogs';
