@@ -2,8 +2,6 @@ export const PAYMENT_METHODS = ['cash', 'transfer', 'card', 'other'];
 
 export const TIERS = ['retail', 'wholesale'];
 
-export const ROLES = ['owner', 'manager', 'clerk'];
-
 export const PERMISSIONS = [
   'view_cost',
   'view_reports',

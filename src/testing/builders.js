@@ -8,7 +8,7 @@ export function createTestId() {
   return `00000000-0000-7000-8000-${String(idCount).padStart(12, '0')}`;
 }
 
-export const BUSINESS_ID = createTestId();
+const BUSINESS_ID = createTestId();
 export const STORE_ID = createTestId();
 const USER_ID = createTestId();
 const MEMBER_ID = createTestId();

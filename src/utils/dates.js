@@ -17,7 +17,7 @@ export const isDateString = value => /^\d{4}-\d{2}-\d{2}$/.test(value);
 /** Returns midnight of `date` in the device's time zone. */
 export const parseDateString = date => parseISO(date);
 
-export const toDateString = deviceDate => lightFormat(deviceDate, 'yyyy-MM-dd');
+const toDateString = deviceDate => lightFormat(deviceDate, 'yyyy-MM-dd');
 
 export const addDays = (date, dayCount) => toDateString(addDaysToDate(parseISO(date), dayCount));
 

@@ -14,17 +14,3 @@ export function getFailingLines(error) {
   const lineDetails = (error?.details ?? []).filter(detail => detail.line_id);
   return keyBy(lineDetails, 'line_id');
 }
-
-/**
- * Shows a refusal beside those of `fieldNames` that it names, through react-hook-form's `setError`.
- * Returns false if it names none of them, so that the caller shows it elsewhere.
- */
-export function applyFieldErrors(error, setError, fieldNames) {
-  const failingFields = fieldNames.filter(name =>
-    error.details?.some(detail => detail.field === name),
-  );
-  const message =
-    error.code === 'invalid_request' ? i18n.t('errors:invalid_field') : getErrorMessage(error);
-  failingFields.forEach(name => setError(name, { type: 'server', message }));
-  return failingFields.length > 0;
-}

@@ -4,7 +4,7 @@ import Big from 'big.js';
 
 export const ZERO_AMOUNT = '0.00';
 
-export function roundAmount(value, decimals) {
+function roundAmount(value, decimals) {
   const rounded = new Big(value).round(decimals, Big.roundHalfUp);
   return rounded.eq(0) ? ZERO_AMOUNT : rounded.toFixed(2);
 }

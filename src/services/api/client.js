@@ -2,7 +2,7 @@ import { create, TIMEOUT_ERROR } from 'apisauce';
 
 import { ApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 // For an API error whose body was not parsed, because the request asked for a file.
 const CODES_BY_STATUS = {
