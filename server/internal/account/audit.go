@@ -2,14 +2,14 @@ package account
 
 // The actions that this package records in the audit log.
 const (
-	actionStoreCreated        = "store_created"
-	actionStoreUpdated        = "store_updated"
-	actionMemberInvited       = "member_invited"
-	actionInviteRevoked       = "invite_revoked"
-	actionMemberJoined        = "member_joined"
-	actionMemberAccessChanged = "member_access_changed"
-	actionMemberDeactivated   = "member_deactivated"
-	actionMemberReactivated   = "member_reactivated"
-	actionAccountDeleted      = "account_deleted"
-	actionResetCodeIssued     = "reset_code_issued"
+	auditActionStoreCreated        = "store_created"
+	auditActionStoreUpdated        = "store_updated"
+	auditActionMemberInvited       = "member_invited"
+	auditActionInviteRevoked       = "invite_revoked"
+	auditActionMemberJoined        = "member_joined"
+	auditActionMemberAccessChanged = "member_access_changed"
+	auditActionMemberDeactivated   = "member_deactivated"
+	auditActionMemberReactivated   = "member_reactivated"
+	auditActionAccountDeleted      = "account_deleted"
+	auditActionResetCodeIssued     = "reset_code_issued"
 )

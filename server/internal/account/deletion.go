@@ -58,7 +58,7 @@ func leaveBusiness(tx *gorm.DB, actor authz.Actor) (photoPaths []string, err err
 		return nil, err
 	}
 	if !actor.IsOwner() {
-		return nil, ledger.RecordAuditEntries(tx, actor, newMemberAuditEntry(actionAccountDeleted, actor.MemberID))
+		return nil, ledger.RecordAuditEntries(tx, actor, newMemberAuditEntry(auditActionAccountDeleted, actor.MemberID))
 	}
 	err = tx.Raw("SELECT unnest(photo_paths) FROM products WHERE business_id = ?", actor.BusinessID).Scan(&photoPaths).Error
 	if err != nil {

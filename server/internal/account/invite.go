@@ -101,7 +101,7 @@ func replaceInvite(tx *gorm.DB, actor authz.Actor, invite model.Invite) error {
 	if err := tx.Create(&invite).Error; err != nil {
 		return fmt.Errorf("create invite: %w", err)
 	}
-	return recordInviteAction(tx, actor, actionMemberInvited, invite)
+	return recordInviteAction(tx, actor, auditActionMemberInvited, invite)
 }
 
 // ListInvites returns a page of the invites that have not been accepted, newest first.
@@ -118,15 +118,14 @@ func RevokeInvite(db *gorm.DB, actor authz.Actor, inviteID uuid.UUID) error {
 		if _, err := lockBusiness(tx, actor.BusinessID); err != nil {
 			return err
 		}
-		query := tx.Where("id = ? AND business_id = ?", inviteID, actor.BusinessID)
-		invite, err := database.TakeRow[model.Invite](query, "invite", inviteID)
+		invite, err := database.TakeBusinessRow[model.Invite](tx, actor.BusinessID, "invite", inviteID)
 		if err != nil {
 			return err
 		}
 		if err := deleteInvite(tx, actor, invite); err != nil {
 			return err
 		}
-		return recordInviteAction(tx, actor, actionInviteRevoked, invite)
+		return recordInviteAction(tx, actor, auditActionInviteRevoked, invite)
 	})
 }
 

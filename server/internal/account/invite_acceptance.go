@@ -19,7 +19,7 @@ import (
 // AcceptInvite makes the caller, who has no active membership, a member.
 func AcceptInvite(db *gorm.DB, actor authz.Actor, request api.AcceptInviteRequest) (api.Member, error) {
 	if actor.IsMember() {
-		return api.Member{}, apperror.InvalidState("the user already has an active membership")
+		return api.Member{}, newActiveMembershipError()
 	}
 	user, err := getOwnUser(db, actor)
 	if err != nil {
@@ -84,7 +84,7 @@ func redeemInvite(tx *gorm.DB, invite model.Invite, user model.User, now time.Ti
 		return model.Member{}, toMemberWriteError(err)
 	}
 	newMember := authz.Actor{BusinessID: member.BusinessID, MemberID: member.ID, RequestTime: now}
-	return member, ledger.RecordAuditEntries(tx, newMember, newMemberAuditEntry(actionMemberJoined, member.ID))
+	return member, ledger.RecordAuditEntries(tx, newMember, newMemberAuditEntry(auditActionMemberJoined, member.ID))
 }
 
 func canStillGrant(inviter model.Member, access model.Access) bool {

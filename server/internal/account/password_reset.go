@@ -54,7 +54,7 @@ func IssueMemberResetCode(db *gorm.DB, actor authz.Actor, memberID uuid.UUID) (a
 		if code, err = issueResetCode(tx, row.UserID, actor.RequestTime); err != nil {
 			return err
 		}
-		return ledger.RecordAuditEntries(tx, actor, newMemberAuditEntry(actionResetCodeIssued, memberID))
+		return ledger.RecordAuditEntries(tx, actor, newMemberAuditEntry(auditActionResetCodeIssued, memberID))
 	})
 	return code, err
 }

@@ -99,12 +99,12 @@ func applyMemberChanges(member model.Member, request api.UpdateStaffMemberReques
 func describeMemberChanges(actor authz.Actor, oldRow staffRow, member model.Member) []ledger.AuditEntry {
 	var entries []ledger.AuditEntry
 	if !includesAccess(oldRow.Access, member.Access) || !includesAccess(member.Access, oldRow.Access) {
-		entry := newMemberAuditEntry(actionMemberAccessChanged, member.ID)
+		entry := newMemberAuditEntry(auditActionMemberAccessChanged, member.ID)
 		entry.Details = describeAccessChange(actor, oldRow.Access, member.Access)
 		entries = append(entries, entry)
 	}
 	if member.Active != oldRow.Active {
-		entries = append(entries, newMemberAuditEntry(lo.Ternary(member.Active, actionMemberReactivated, actionMemberDeactivated), member.ID))
+		entries = append(entries, newMemberAuditEntry(lo.Ternary(member.Active, auditActionMemberReactivated, auditActionMemberDeactivated), member.ID))
 	}
 	return entries
 }
@@ -123,9 +123,13 @@ func checkCanEdit(actor authz.Actor, member model.Member) error {
 
 func toMemberWriteError(err error) error {
 	if database.IsConstraintViolation(err, "members_active_user_key") {
-		return apperror.InvalidState("the user already has an active membership")
+		return newActiveMembershipError()
 	}
 	return err
+}
+
+func newActiveMembershipError() error {
+	return apperror.InvalidState("the user already has an active membership")
 }
 
 // selectStaff omits deleted accounts.
@@ -155,7 +159,7 @@ func toMemberResponse(member model.Member) api.Member {
 
 func toStaffMemberResponse(actor authz.Actor, row staffRow) api.StaffMember {
 	if row.Role == api.RoleOwner {
-		row.StoreIDs = getBusinessStoreIDs(actor)
+		row.StoreIDs = authz.ListStoreIDs(actor.BusinessStores)
 	}
 	return api.StaffMember{
 		ID: row.ID, BusinessID: row.BusinessID, UserID: row.UserID, Name: row.Name, LoginIdentifier: row.LoginIdentifier,

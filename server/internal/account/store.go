@@ -26,7 +26,7 @@ const maxStoreCount = 100
 func ListStores(db *gorm.DB, actor authz.Actor) (api.StoreList, error) {
 	storeIDs := actor.StoreIDs
 	if actor.HasPermission(api.PermissionTransfers) {
-		storeIDs = getBusinessStoreIDs(actor)
+		storeIDs = authz.ListStoreIDs(actor.BusinessStores)
 	}
 	stores, err := loadStores(db, actor, storeIDs)
 	return api.StoreList{Items: stores}, err
@@ -68,7 +68,7 @@ func CreateStore(db *gorm.DB, actor authz.Actor, request api.CreateStoreRequest)
 		if err := tx.Create(&store).Error; err != nil {
 			return fmt.Errorf("create store: %w", err)
 		}
-		return recordStoreAction(tx, actor, actionStoreCreated, store)
+		return recordStoreAction(tx, actor, auditActionStoreCreated, store)
 	})
 	if err != nil {
 		return api.Store{}, err
@@ -101,7 +101,7 @@ func UpdateStore(db *gorm.DB, actor authz.Actor, storeID uuid.UUID, request api.
 		if err := tx.Select("*").Updates(&store).Error; err != nil {
 			return fmt.Errorf("update store: %w", err)
 		}
-		return recordStoreAction(tx, actor, actionStoreUpdated, store)
+		return recordStoreAction(tx, actor, auditActionStoreUpdated, store)
 	})
 	if err != nil {
 		return api.Store{}, err
@@ -144,10 +144,6 @@ func getOrderPrefix(storeIndex int) string {
 		return lastLetter
 	}
 	return getOrderPrefix(storeIndex/letterCount-1) + lastLetter
-}
-
-func getBusinessStoreIDs(actor authz.Actor) []uuid.UUID {
-	return lo.Map(actor.BusinessStores, func(store authz.Store, _ int) uuid.UUID { return store.ID })
 }
 
 func lockStores(tx *gorm.DB, businessID uuid.UUID) ([]model.Store, error) {

@@ -37,12 +37,10 @@ func filterEntries(db *gorm.DB, actor authz.Actor, params api.ListAuditEntriesPa
 	if err != nil {
 		return nil, err
 	}
-	storeIDs := lo.Map(stores, func(store authz.Store, _ int) uuid.UUID { return store.ID })
 	query := db.Model(&model.AuditEntry{}).
-		Where("business_id = ? AND (store_id IS NULL OR store_id = ANY(?))", actor.BusinessID, database.UUIDArray(storeIDs))
+		Where("business_id = ? AND (store_id IS NULL OR store_id = ANY(?))", actor.BusinessID, authz.ListStoreIDs(stores))
 	if params.Member != nil {
-		memberQuery := db.Where("id = ? AND business_id = ?", *params.Member, actor.BusinessID)
-		if _, err := database.TakeRow[model.Member](memberQuery, "member", *params.Member); err != nil {
+		if _, err := database.TakeBusinessRow[model.Member](db, actor.BusinessID, "member", *params.Member); err != nil {
 			return nil, err
 		}
 		query = query.Where("created_by = ?", *params.Member)
@@ -50,17 +48,14 @@ func filterEntries(db *gorm.DB, actor authz.Actor, params api.ListAuditEntriesPa
 	if params.RefType != nil {
 		query = query.Where("ref_type = ?", *params.RefType)
 	}
-	// Dates are in the first store's time zone, since an entry may belong to no store.
+	// Dates are in the first listed store's time zone, since an entry may belong to no store.
 	if params.StartDate != nil {
 		query = query.Where("occurred_at >= ?", stores[0].GetDayStart(params.StartDate.Time))
 	}
 	if params.EndDate != nil {
 		query = query.Where("occurred_at < ?", stores[0].GetDayEnd(params.EndDate.Time))
 	}
-	if params.StartDate != nil && params.EndDate != nil {
-		return query, authz.CheckDateRange(params.StartDate.Time, params.EndDate.Time)
-	}
-	return query, nil
+	return query, authz.CheckOptionalDateRange(params.StartDate, params.EndDate)
 }
 
 func loadMemberNames(db *gorm.DB, actor authz.Actor) (map[uuid.UUID]string, error) {

@@ -15,7 +15,7 @@ import (
 	"sizerun.app/server/internal/ledger"
 )
 
-const actionRequestRejected = "request_rejected"
+const auditActionRequestRejected = "request_rejected"
 
 var documentTypesByKind = map[string]api.DocumentType{
 	"debt_payment": api.DocumentTypePayment,
@@ -52,12 +52,10 @@ func RecordRejectedRequest(db *gorm.DB, actor authz.Actor, report api.ReportReje
 		return err
 	}
 	// The key is derived, because client_uuid itself must stay free for the corrected request.
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: uuid.NewSHA1(report.ClientUUID, content), Operation: actionRequestRejected,
-	}
+	key := actor.BuildIdempotencyKey(new(uuid.NewSHA1(report.ClientUUID, content)), auditActionRequestRejected)
 	_, _, err = database.RunOnce(db, key, report.ClientUUID, func(tx *gorm.DB) error {
 		return ledger.RecordAuditEntries(tx, actor, ledger.AuditEntry{
-			Action: actionRequestRejected, StoreID: report.StoreID, Details: details,
+			Action: auditActionRequestRejected, StoreID: report.StoreID, Details: details,
 			RefType: cmp.Or(documentTypesByKind[report.Kind], api.DocumentTypeOrder), RefID: report.ClientUUID,
 		})
 	})

@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"sizerun.app/server/internal/apperror"
+	"sizerun.app/server/internal/database"
 )
 
 // Store holds the settings of a store that operations depend on.
@@ -56,39 +57,22 @@ func (a Actor) GetStores(storeID *uuid.UUID) ([]Store, error) {
 	return []Store{store}, nil
 }
 
+// GetStoreIDs returns the IDs of GetStores.
+func (a Actor) GetStoreIDs(storeID *uuid.UUID) (database.UUIDArray, error) {
+	stores, err := a.GetStores(storeID)
+	return ListStoreIDs(stores), err
+}
+
+// ListStoreIDs returns the ID of each of stores.
+func ListStoreIDs(stores []Store) database.UUIDArray {
+	return lo.Map(stores, func(store Store, _ int) uuid.UUID { return store.ID })
+}
+
 // RequireActive returns a 409 for a deactivated store. Call it after the idempotency check, so
 // that a repeat of an accepted request still succeeds.
 func (s Store) RequireActive() error {
 	if !s.Active {
 		return apperror.InvalidState("store %s is deactivated", s.ID)
-	}
-	return nil
-}
-
-// GetDate returns the store's calendar date at instant, as midnight UTC like an API date.
-func (s Store) GetDate(instant time.Time) time.Time {
-	year, month, day := instant.In(s.Location).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
-}
-
-// GetDayStart returns the instant at which the calendar date begins in the store.
-func (s Store) GetDayStart(date time.Time) time.Time {
-	dayStart := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, s.Location)
-	if dayStart.Day() != date.Day() {
-		// Daylight saving time skips midnight, so the day begins at the transition.
-		_, dayStart = dayStart.ZoneBounds()
-	}
-	return dayStart
-}
-
-// GetDayEnd returns the instant at which the day after date begins: the exclusive end of a range.
-func (s Store) GetDayEnd(date time.Time) time.Time { return s.GetDayStart(date.AddDate(0, 0, 1)) }
-
-// CheckDateRange returns a 400 when endDate precedes startDate.
-func CheckDateRange(startDate, endDate time.Time) error {
-	if endDate.Before(startDate) {
-		return apperror.InvalidField("end_date", "end_date %s is before start_date %s",
-			endDate.Format(time.DateOnly), startDate.Format(time.DateOnly))
 	}
 	return nil
 }

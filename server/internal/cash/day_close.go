@@ -36,9 +36,7 @@ func CreateDayClose(db *gorm.DB, actor authz.Actor, request api.CreateDayCloseRe
 		ID: database.NewID(), StoreID: store.ID, CountedCash: request.CountedCash,
 		Note: text.Normalize(lo.FromPtr(request.Note)), CreatedAt: actor.RequestTime, CreatedBy: actor.MemberID,
 	}
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: request.ClientUUID, Operation: "create_day_close:" + store.ID.String(),
-	}
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "create_day_close").WithTarget(store.ID)
 	dayCloseID, isCreated, err := database.RunOnce(db, key, dayClose.ID, func(tx *gorm.DB) error {
 		if err := store.RequireActive(); err != nil {
 			return err

@@ -26,7 +26,7 @@ func CreateManualEntry(db *gorm.DB, actor authz.Actor, request api.CreateCashEnt
 	if request.Kind == api.ManualCashEntryKindCashOut {
 		entry.Kind, entry.Amount = api.CashEntryKindCashOut, request.Amount.Neg()
 	}
-	key := database.IdempotencyKey{BusinessID: actor.BusinessID, ClientUUID: request.ClientUUID, Operation: "create_cash_entry"}
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "create_cash_entry")
 	entryID, isCreated, err := database.RunOnce(db, key, entry.ID, func(tx *gorm.DB) error {
 		if err := store.RequireActive(); err != nil {
 			return err

@@ -54,7 +54,7 @@ func CreateStockAdjustment(db *gorm.DB, actor authz.Actor, request api.CreateSto
 	change := adjustment{
 		id: database.NewID(), store: store, reason: request.Reason, lines: request.Lines, occurredAt: request.OccurredAt,
 	}
-	key := buildIdempotencyKey(actor, &request.ClientUUID, "adjust_stock:"+store.ID.String())
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "adjust_stock").WithTarget(store.ID)
 	adjustmentID, isCreated, err := database.RunOnce(db, key, change.id, func(tx *gorm.DB) error {
 		return recordAdjustment(tx, actor, change)
 	})

@@ -35,7 +35,7 @@ func AddProductPhoto(db *gorm.DB, storage photo.Storage, actor authz.Actor, uplo
 	if err != nil {
 		return api.Product{}, false, err
 	}
-	key := buildIdempotencyKey(actor, upload.ClientUUID, "add_photo:"+upload.ProductID.String())
+	key := actor.BuildIdempotencyKey(upload.ClientUUID, "add_photo").WithTarget(upload.ProductID)
 	_, isAdded, err := database.RunOnce(db, key, upload.ProductID, func(tx *gorm.DB) error {
 		return appendPhotoPath(tx, actor, upload.ProductID, photoPath)
 	})

@@ -32,8 +32,7 @@ func GetProduct(db *gorm.DB, actor authz.Actor, productID uuid.UUID) (api.Produc
 }
 
 func takeProduct(db *gorm.DB, actor authz.Actor, productID uuid.UUID) (model.Product, error) {
-	query := db.Where("id = ? AND business_id = ?", productID, actor.BusinessID)
-	return database.TakeRow[model.Product](query, "product", productID)
+	return database.TakeBusinessRow[model.Product](db, actor.BusinessID, "product", productID)
 }
 
 // lockProduct serializes the edits of a product and of its variants.

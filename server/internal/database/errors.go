@@ -8,21 +8,10 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
-	"gorm.io/gorm"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/apperror"
 )
-
-// TakeRow returns the one row that query selects, or a 404 that names resource and id.
-func TakeRow[Row any](query *gorm.DB, resource string, id any) (Row, error) {
-	var row Row
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.NotFound(resource, id)
-	}
-	return row, err
-}
 
 // IsConstraintViolation reports whether err violates the constraint or index constraintName.
 func IsConstraintViolation(err error, constraintName string) bool {

@@ -14,9 +14,15 @@ import (
 type IdempotencyKey struct {
 	BusinessID uuid.UUID
 	ClientUUID uuid.UUID
-	// Operation names the kind of request, such as "create_order". For an action on an existing
-	// document it also holds that document's ID, so that a key cannot be reused on another one.
+	// Operation names the kind of request, such as "create_order".
 	Operation string
+}
+
+// WithTarget binds the key to the record that its request acts on, so that reusing the key on
+// another record is refused.
+func (k IdempotencyKey) WithTarget(targetID uuid.UUID) IdempotencyKey {
+	k.Operation += ":" + targetID.String()
+	return k
 }
 
 // RunOnce runs apply in a transaction unless a request with key has already committed. It returns

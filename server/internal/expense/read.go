@@ -32,10 +32,8 @@ func GetExpense(db *gorm.DB, actor authz.Actor, expenseID uuid.UUID) (api.Expens
 
 // ListExpenses returns one page of a store's expenses and the total of all pages.
 func ListExpenses(db *gorm.DB, actor authz.Actor, params api.ListExpensesParams) (api.ExpenseList, error) {
-	if params.StartDate != nil && params.EndDate != nil {
-		if err := authz.CheckDateRange(params.StartDate.Time, params.EndDate.Time); err != nil {
-			return api.ExpenseList{}, err
-		}
+	if err := authz.CheckOptionalDateRange(params.StartDate, params.EndDate); err != nil {
+		return api.ExpenseList{}, err
 	}
 	if _, err := actor.GetStore(params.Store); err != nil {
 		return api.ExpenseList{}, err

@@ -18,8 +18,8 @@ import (
 )
 
 const (
-	actionExpenseUpdated = "expense_updated"
-	actionExpenseDeleted = "expense_deleted"
+	auditActionExpenseUpdated = "expense_updated"
+	auditActionExpenseDeleted = "expense_deleted"
 )
 
 // CreateExpense records an expense and its cash entry. A repeat changes nothing and returns false.
@@ -33,7 +33,7 @@ func CreateExpense(db *gorm.DB, actor authz.Actor, request api.CreateExpenseRequ
 		Date: request.Date.Time, Method: lo.FromPtrOr(request.Method, api.PaymentMethodCash),
 		Note: text.Normalize(lo.FromPtr(request.Note)), CreatedAt: actor.RequestTime, CreatedBy: actor.MemberID,
 	}
-	key := database.IdempotencyKey{BusinessID: actor.BusinessID, ClientUUID: request.ClientUUID, Operation: "create_expense"}
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "create_expense")
 	expenseID, isCreated, err := database.RunOnce(db, key, expense.ID, func(tx *gorm.DB) error {
 		if err := setOccurredAt(actor, &expense); err != nil {
 			return err
@@ -69,7 +69,7 @@ func UpdateExpense(db *gorm.DB, actor authz.Actor, expenseID uuid.UUID, request 
 			return err
 		}
 		details := map[string]any{"old": oldValues, "new": newValues}
-		if err := recordAuditEntry(tx, actor, actionExpenseUpdated, previous, details); err != nil {
+		if err := recordAuditEntry(tx, actor, auditActionExpenseUpdated, previous, details); err != nil {
 			return err
 		}
 		return replaceCashEntry(tx, actor, previous, expense)
@@ -93,7 +93,7 @@ func DeleteExpense(db *gorm.DB, actor authz.Actor, expenseID uuid.UUID) (storeID
 			return err
 		}
 		details := map[string]any{"old": getAuditValues(expense)}
-		if err := recordAuditEntry(tx, actor, actionExpenseDeleted, expense, details); err != nil {
+		if err := recordAuditEntry(tx, actor, auditActionExpenseDeleted, expense, details); err != nil {
 			return err
 		}
 		return ledger.DeleteExpenseCashEntry(tx, expense.StoreID, expense.ID)

@@ -68,11 +68,3 @@ func (s *Server) UpdateUser(c *gin.Context) {
 	}
 	renderResult(c, http.StatusOK, user, err)
 }
-
-// checkResult renders err, and returns false when the handler must stop.
-func checkResult(c *gin.Context, err error) bool {
-	if err != nil {
-		renderError(c, err)
-	}
-	return err == nil
-}

@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListAuditEntries(c *gin.Context, params api.ListAuditEntriesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	entries, err := audit.ListEntries(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, entries, err)
+	serveQuery(s, c, params, audit.ListEntries)
 }
 
 func (s *Server) ReportRejectedRequest(c *gin.Context) {

@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListCashEntries(c *gin.Context, params api.ListCashEntriesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	list, err := cash.ListEntries(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, list, err)
+	serveQuery(s, c, params, cash.ListEntries)
 }
 
 func (s *Server) CreateCashEntry(c *gin.Context) {
@@ -30,11 +26,7 @@ func (s *Server) CreateCashEntry(c *gin.Context) {
 }
 
 func (s *Server) GetCashSummary(c *gin.Context, params api.GetCashSummaryParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	summary, err := cash.GetSummary(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, summary, err)
+	serveQuery(s, c, params, cash.GetSummary)
 }
 
 func (s *Server) GetCashDrawer(c *gin.Context, params api.GetCashDrawerParams) {
@@ -43,11 +35,7 @@ func (s *Server) GetCashDrawer(c *gin.Context, params api.GetCashDrawerParams) {
 }
 
 func (s *Server) ListDayCloses(c *gin.Context, params api.ListDayClosesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	list, err := cash.ListDayCloses(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, list, err)
+	serveQuery(s, c, params, cash.ListDayCloses)
 }
 
 func (s *Server) CreateDayClose(c *gin.Context) {

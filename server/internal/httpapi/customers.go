@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListCustomers(c *gin.Context, params api.ListCustomersParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	list, err := customer.ListCustomers(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, list, err)
+	serveQuery(s, c, params, customer.ListCustomers)
 }
 
 func (s *Server) CreateCustomer(c *gin.Context) {

@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListExpenses(c *gin.Context, params api.ListExpensesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	list, err := expense.ListExpenses(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, list, err)
+	serveQuery(s, c, params, expense.ListExpenses)
 }
 
 func (s *Server) CreateExpense(c *gin.Context) {

@@ -22,11 +22,7 @@ func (s *Server) CreateOrder(c *gin.Context) {
 }
 
 func (s *Server) ListOrders(c *gin.Context, params api.ListOrdersParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	page, err := sales.ListOrders(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, page, err)
+	serveQuery(s, c, params, sales.ListOrders)
 }
 
 func (s *Server) GetOrder(c *gin.Context, id api.ID) {

@@ -34,11 +34,7 @@ func (s *Server) CreateWriteOff(c *gin.Context, id api.ID) {
 }
 
 func (s *Server) ListPayments(c *gin.Context, params api.ListPaymentsParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	page, err := sales.ListPayments(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, page, err)
+	serveQuery(s, c, params, sales.ListPayments)
 }
 
 func (s *Server) GetPayment(c *gin.Context, id api.ID) {

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/catalog"
@@ -14,7 +13,7 @@ import (
 
 func (s *Server) getPhotoStorage() photo.Storage { return photo.NewStorage(s.Config.PhotoDirectory) }
 
-func (s *Server) AddProductPhoto(c *gin.Context, id uuid.UUID, params api.AddProductPhotoParams) {
+func (s *Server) AddProductPhoto(c *gin.Context, id api.ID, params api.AddProductPhotoParams) {
 	fileHeader, isBound := bindFile(c, photo.MaxFileBytes)
 	if !isBound {
 		return

@@ -22,20 +22,16 @@ func (s *Server) CreateProduct(c *gin.Context) {
 	renderResult(c, getCreateStatus(isCreated), product, err)
 }
 
-func (s *Server) GetProduct(c *gin.Context, id uuid.UUID) {
+func (s *Server) GetProduct(c *gin.Context, id api.ID) {
 	product, err := catalog.GetProduct(s.getDB(c), getActor(c), id)
 	renderResult(c, http.StatusOK, product, err)
 }
 
 func (s *Server) ListProducts(c *gin.Context, params api.ListProductsParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	products, err := catalog.ListProducts(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, products, err)
+	serveQuery(s, c, params, catalog.ListProducts)
 }
 
-func (s *Server) UpdateProduct(c *gin.Context, id uuid.UUID) {
+func (s *Server) UpdateProduct(c *gin.Context, id api.ID) {
 	var request api.UpdateProductRequest
 	if !bindJSON(c, &request) {
 		return
@@ -44,12 +40,12 @@ func (s *Server) UpdateProduct(c *gin.Context, id uuid.UUID) {
 	s.renderProductChange(c, id, product, err)
 }
 
-func (s *Server) DeleteProduct(c *gin.Context, id uuid.UUID) {
+func (s *Server) DeleteProduct(c *gin.Context, id api.ID) {
 	deletion, err := catalog.DeleteProduct(s.getDB(c), s.getPhotoStorage(), getActor(c), id)
 	s.renderProductChange(c, id, deletion, err)
 }
 
-func (s *Server) GenerateProductBarcodes(c *gin.Context, id uuid.UUID) {
+func (s *Server) GenerateProductBarcodes(c *gin.Context, id api.ID) {
 	product, err := catalog.GenerateProductBarcodes(s.getDB(c), getActor(c), id)
 	s.renderProductChange(c, id, product, err)
 }

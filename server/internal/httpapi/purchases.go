@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListPurchases(c *gin.Context, params api.ListPurchasesParams) {
-	if !bindParams(c, &params) {
-		return
-	}
-	purchases, err := purchasing.ListPurchases(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, purchases, err)
+	serveQuery(s, c, params, purchasing.ListPurchases)
 }
 
 func (s *Server) GetPurchase(c *gin.Context, id api.ID) {
@@ -92,11 +88,7 @@ func (s *Server) ListCostOffers(c *gin.Context) {
 }
 
 func (s *Server) ListRestockSuggestions(c *gin.Context, params api.ListRestockSuggestionsParams) {
-	if !bindParams(c, &params) {
-		return
-	}
-	suggestions, err := purchasing.ListRestockSuggestions(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, suggestions, err)
+	serveQuery(s, c, params, purchasing.ListRestockSuggestions)
 }
 
 func (s *Server) CountRestockSuggestions(c *gin.Context, params api.CountRestockSuggestionsParams) {

@@ -42,6 +42,14 @@ func renderResult(c *gin.Context, status int, body any, err error) {
 	c.JSON(status, body)
 }
 
+// checkResult renders err, and returns false when the handler must stop.
+func checkResult(c *gin.Context, err error) bool {
+	if err != nil {
+		renderError(c, err)
+	}
+	return err == nil
+}
+
 // getCreateStatus returns 201 for the first request with a client_uuid, and 200 for a repeat.
 func getCreateStatus(isCreated bool) int {
 	if isCreated {

@@ -3,6 +3,7 @@
 package httpapi
 
 import (
+	"net/http"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -10,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"sizerun.app/server/internal/account"
+	"sizerun.app/server/internal/authz"
 	"sizerun.app/server/internal/config"
 	"sizerun.app/server/internal/mail"
 	"sizerun.app/server/internal/ratelimit"
@@ -47,4 +49,13 @@ func (s *Server) getTime() time.Time { return s.Clock().UTC().Truncate(time.Micr
 
 func (s *Server) getTokenSigner() account.TokenSigner {
 	return account.TokenSigner{Secret: []byte(s.Config.JWTSecret)}
+}
+
+// serveQuery validates params, and renders what the read operation returns for them.
+func serveQuery[Params, Result any](s *Server, c *gin.Context, params Params, read func(*gorm.DB, authz.Actor, Params) (Result, error)) {
+	if !bindParams(c, params) {
+		return
+	}
+	result, err := read(s.getDB(c), getActor(c), params)
+	renderResult(c, http.StatusOK, result, err)
 }

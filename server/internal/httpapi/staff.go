@@ -15,11 +15,7 @@ func (s *Server) ListMemberNames(c *gin.Context) {
 }
 
 func (s *Server) ListStaff(c *gin.Context, params api.ListStaffParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	staff, err := account.ListStaff(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, staff, err)
+	serveQuery(s, c, params, account.ListStaff)
 }
 
 func (s *Server) GetStaffMember(c *gin.Context, id api.ID) {
@@ -40,11 +36,7 @@ func (s *Server) UpdateStaffMember(c *gin.Context, id api.ID) {
 }
 
 func (s *Server) ListInvites(c *gin.Context, params api.ListInvitesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	invites, err := account.ListInvites(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, invites, err)
+	serveQuery(s, c, params, account.ListInvites)
 }
 
 func (s *Server) CreateInvite(c *gin.Context) {

@@ -31,11 +31,7 @@ func (s *Server) GetCustomerStatement(c *gin.Context, id api.ID, params api.GetC
 }
 
 func (s *Server) ListDebtorStatements(c *gin.Context, params api.ListDebtorStatementsParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	list, err := customer.ListDebtorStatements(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, list, err)
+	serveQuery(s, c, params, customer.ListDebtorStatements)
 }
 
 func (s *Server) GetDebtSummary(c *gin.Context) {

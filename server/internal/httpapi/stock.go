@@ -4,7 +4,6 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/catalog"
@@ -23,35 +22,23 @@ func (s *Server) CreateStockAdjustment(c *gin.Context) {
 }
 
 func (s *Server) ListStockLevels(c *gin.Context, params api.ListStockLevelsParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	levels, err := catalog.ListStockLevels(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, levels, err)
+	serveQuery(s, c, params, catalog.ListStockLevels)
 }
 
 func (s *Server) ListStockLevelChanges(c *gin.Context, params api.ListStockLevelChangesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	changes, err := catalog.ListStockLevelChanges(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, changes, err)
+	serveQuery(s, c, params, catalog.ListStockLevelChanges)
 }
 
 func (s *Server) ListStockMoves(c *gin.Context, params api.ListStockMovesParams) {
-	if !bindParams(c, params) {
-		return
-	}
-	moves, err := catalog.ListStockMoves(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, moves, err)
+	serveQuery(s, c, params, catalog.ListStockMoves)
 }
 
-func (s *Server) GetProductStock(c *gin.Context, id uuid.UUID) {
+func (s *Server) GetProductStock(c *gin.Context, id api.ID) {
 	stock, err := catalog.GetProductStock(s.getDB(c), getActor(c), id)
 	renderResult(c, http.StatusOK, stock, err)
 }
 
-func (s *Server) ListStockHistory(c *gin.Context, id uuid.UUID, params api.ListStockHistoryParams) {
+func (s *Server) ListStockHistory(c *gin.Context, id api.ID, params api.ListStockHistoryParams) {
 	if !bindParams(c, params) {
 		return
 	}

@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListStocktakes(c *gin.Context, params api.ListStocktakesParams) {
-	if !bindParams(c, &params) {
-		return
-	}
-	stocktakes, err := stocktake.ListStocktakes(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, stocktakes, err)
+	serveQuery(s, c, params, stocktake.ListStocktakes)
 }
 
 func (s *Server) GetStocktake(c *gin.Context, id api.ID) {
@@ -28,7 +24,7 @@ func (s *Server) GetStocktakeTotals(c *gin.Context, id api.ID) {
 }
 
 func (s *Server) ListStocktakeLines(c *gin.Context, id api.ID, params api.ListStocktakeLinesParams) {
-	if !bindParams(c, &params) {
+	if !bindParams(c, params) {
 		return
 	}
 	lines, err := stocktake.ListStocktakeLines(s.getDB(c), getActor(c), id, params)
@@ -36,7 +32,7 @@ func (s *Server) ListStocktakeLines(c *gin.Context, id api.ID, params api.ListSt
 }
 
 func (s *Server) ListCountChanges(c *gin.Context, id api.ID, params api.ListCountChangesParams) {
-	if !bindParams(c, &params) {
+	if !bindParams(c, params) {
 		return
 	}
 	changes, err := stocktake.ListCountChanges(s.getDB(c), getActor(c), id, params)

@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListSuppliers(c *gin.Context, params api.ListSuppliersParams) {
-	if !bindParams(c, &params) {
-		return
-	}
-	suppliers, err := purchasing.ListSuppliers(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, suppliers, err)
+	serveQuery(s, c, params, purchasing.ListSuppliers)
 }
 
 func (s *Server) GetSupplier(c *gin.Context, id api.ID) {
@@ -47,16 +43,15 @@ func (s *Server) UpdateSupplier(c *gin.Context, id api.ID) {
 }
 
 func (s *Server) DeleteSupplier(c *gin.Context, id api.ID) {
-	if err := purchasing.DeleteSupplier(s.getDB(c), getActor(c), id); err != nil {
-		renderError(c, err)
-		return
+	err := purchasing.DeleteSupplier(s.getDB(c), getActor(c), id)
+	if err == nil {
+		s.publishEvent(c, api.DocumentTypeSupplier, id, nil)
 	}
-	s.publishEvent(c, api.DocumentTypeSupplier, id, nil)
-	c.Status(http.StatusNoContent)
+	renderResult(c, http.StatusNoContent, nil, err)
 }
 
 func (s *Server) ListSupplierEntries(c *gin.Context, id api.ID, params api.ListSupplierEntriesParams) {
-	if !bindParams(c, &params) {
+	if !bindParams(c, params) {
 		return
 	}
 	entries, err := purchasing.ListSupplierEntries(s.getDB(c), getActor(c), id, params)

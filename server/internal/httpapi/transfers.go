@@ -10,11 +10,7 @@ import (
 )
 
 func (s *Server) ListTransfers(c *gin.Context, params api.ListTransfersParams) {
-	if !bindParams(c, &params) {
-		return
-	}
-	transfers, err := transfer.ListTransfers(s.getDB(c), getActor(c), params)
-	renderResult(c, http.StatusOK, transfers, err)
+	serveQuery(s, c, params, transfer.ListTransfers)
 }
 
 func (s *Server) CountIncomingTransfers(c *gin.Context, params api.CountIncomingTransfersParams) {

@@ -23,8 +23,7 @@ type lockedPurchase struct {
 }
 
 func lockPurchase(tx *gorm.DB, actor authz.Actor, purchaseID uuid.UUID) (*lockedPurchase, error) {
-	query := tx.Clauses(database.ForUpdate).Where("id = ? AND business_id = ?", purchaseID, actor.BusinessID)
-	order, err := database.TakeRow[model.PurchaseOrder](query, "purchase", purchaseID)
+	order, err := database.TakeBusinessRow[model.PurchaseOrder](tx.Clauses(database.ForUpdate), actor.BusinessID, "purchase", purchaseID)
 	if err != nil {
 		return nil, err
 	}
@@ -51,7 +50,7 @@ func changePurchase(
 func changePurchaseOnce(
 	db *gorm.DB, actor authz.Actor, purchaseID, clientUUID uuid.UUID, operation string, change func(*gorm.DB, *lockedPurchase) error,
 ) (api.Purchase, error) {
-	key := database.IdempotencyKey{BusinessID: actor.BusinessID, ClientUUID: clientUUID, Operation: operation + ":" + purchaseID.String()}
+	key := actor.BuildIdempotencyKey(&clientUUID, operation).WithTarget(purchaseID)
 	_, _, err := database.RunOnce(db, key, purchaseID, func(tx *gorm.DB) error { return applyPurchaseChange(tx, actor, purchaseID, change) })
 	if err != nil {
 		return api.Purchase{}, fmt.Errorf("%s: %w", operation, err)

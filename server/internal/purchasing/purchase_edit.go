@@ -35,9 +35,7 @@ func CreatePurchase(db *gorm.DB, actor authz.Actor, request api.CreatePurchaseRe
 		purchase.OrderedAt = &actor.RequestTime
 	}
 
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: lo.FromPtrOr(request.ClientUUID, purchase.ID), Operation: "create_purchase",
-	}
+	key := actor.BuildIdempotencyKey(request.ClientUUID, "create_purchase")
 	purchaseID, isCreated, err := database.RunOnce(db, key, purchase.ID, func(tx *gorm.DB) error {
 		if err := insertPurchase(tx, actor, purchase, request.Lines); err != nil {
 			return err

@@ -54,12 +54,11 @@ func selectPurchases(db *gorm.DB, actor authz.Actor) *gorm.DB {
 
 // ListPurchases returns a page of purchase orders, newest first.
 func ListPurchases(db *gorm.DB, actor authz.Actor, params api.ListPurchasesParams) (api.PurchaseList, error) {
-	stores, err := actor.GetStores(params.Store)
+	storeIDs, err := actor.GetStoreIDs(params.Store)
 	if err != nil {
 		return api.PurchaseList{}, err
 	}
-	storeIDs := lo.Map(stores, func(store authz.Store, _ int) uuid.UUID { return store.ID })
-	query := selectPurchases(db, actor).Where("purchase.store_id IN ?", storeIDs)
+	query := selectPurchases(db, actor).Where("purchase.store_id IN ?", []uuid.UUID(storeIDs))
 	if params.Supplier != nil {
 		if _, err := loadSupplier(db, actor, *params.Supplier); err != nil {
 			return api.PurchaseList{}, err

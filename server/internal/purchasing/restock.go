@@ -91,7 +91,7 @@ func ListRestockSuggestions(db *gorm.DB, actor authz.Actor, params api.ListResto
 func loadRestockVariants(
 	db *gorm.DB, actor authz.Actor, store authz.Store, productIDs database.UUIDArray,
 ) (map[uuid.UUID][]api.RestockVariant, error) {
-	salesStart := store.GetDayStart(store.GetDate(actor.RequestTime).AddDate(0, 0, 1-recentSalesDayCount))
+	salesStart := store.GetRecentStart(actor.RequestTime, recentSalesDayCount)
 	var rows []restockVariantRow
 	err := selectLowVariants(db, actor, store.ID).
 		Select(`variants.product_id, variants.id AS variant_id, color, size, reorder_point, coalesce(level.qty, 0) AS qty,

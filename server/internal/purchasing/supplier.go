@@ -36,7 +36,7 @@ func selectSuppliers(db *gorm.DB, actor authz.Actor) *gorm.DB {
 }
 
 func loadSupplier(db *gorm.DB, actor authz.Actor, supplierID uuid.UUID) (model.Supplier, error) {
-	return database.TakeRow[model.Supplier](db.Where("id = ? AND business_id = ?", supplierID, actor.BusinessID), "supplier", supplierID)
+	return database.TakeBusinessRow[model.Supplier](db, actor.BusinessID, "supplier", supplierID)
 }
 
 // ListSuppliers returns a page of the business's suppliers in name order.
@@ -59,9 +59,7 @@ func GetSupplier(db *gorm.DB, actor authz.Actor, supplierID uuid.UUID) (api.Supp
 // CreateSupplier adds a supplier, and reports whether this request created it.
 func CreateSupplier(db *gorm.DB, actor authz.Actor, request api.CreateSupplierRequest) (api.Supplier, bool, error) {
 	supplier := model.Supplier{ID: database.NewID(), BusinessID: actor.BusinessID, CreatedAt: actor.RequestTime}
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: lo.FromPtrOr(request.ClientUUID, supplier.ID), Operation: "create_supplier",
-	}
+	key := actor.BuildIdempotencyKey(request.ClientUUID, "create_supplier")
 	supplierID, isCreated, err := database.RunOnce(db, key, supplier.ID, func(tx *gorm.DB) error {
 		fields := api.UpdateSupplierRequest{
 			Name: &request.Name, Phone: request.Phone, Note: request.Note, OpeningBalance: request.OpeningBalance,

@@ -30,9 +30,7 @@ func CreateSupplierPayment(
 		Kind: api.SupplierEntryKindPayment, Amount: request.Amount.Neg(), Method: &request.Method,
 		Note: text.Normalize(lo.FromPtr(request.Note)), OccurredAt: actor.RequestTime, CreatedBy: actor.MemberID,
 	}
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: request.ClientUUID, Operation: "pay_supplier:" + supplierID.String(),
-	}
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "pay_supplier").WithTarget(supplierID)
 	entryID, isCreated, err := database.RunOnce(db, key, entry.ID, func(tx *gorm.DB) error {
 		if err := checkPayable(tx, actor, supplierID, request.Amount); err != nil {
 			return err

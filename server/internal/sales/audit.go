@@ -12,13 +12,13 @@ import (
 
 // The audit actions of this package.
 const (
-	actionPriceCut         = "price_cut"
-	actionSaleBackdated    = "sale_backdated"
-	actionOrderReturned    = "order_returned"
-	actionOrderVoided      = "order_voided"
-	actionPaymentBackdated = "payment_backdated"
-	actionPaymentVoided    = "payment_voided"
-	actionDebtWrittenOff   = "debt_written_off"
+	auditActionPriceCut         = "price_cut"
+	auditActionSaleBackdated    = "sale_backdated"
+	auditActionOrderReturned    = "order_returned"
+	auditActionOrderVoided      = "order_voided"
+	auditActionPaymentBackdated = "payment_backdated"
+	auditActionPaymentVoided    = "payment_voided"
+	auditActionDebtWrittenOff   = "debt_written_off"
 )
 
 func buildOrderAuditEntry(action string, order orderRow, details map[string]any) ledger.AuditEntry {
@@ -34,13 +34,13 @@ func buildSaleAuditEntries(actor authz.Actor, store authz.Store, details orderDe
 	order := details.Order
 	cutLines := lo.Filter(details.Lines, func(line lineRow, _ int) bool { return line.UnitPrice.LessThan(line.TierPrice) })
 	if len(cutLines) > 0 {
-		entries = append(entries, buildOrderAuditEntry(actionPriceCut, order, map[string]any{
+		entries = append(entries, buildOrderAuditEntry(auditActionPriceCut, order, map[string]any{
 			"amount":   money.Sum(cutLines, func(line lineRow) money.Amount { return line.TierPrice.Sub(line.UnitPrice).Mul(line.Qty) }),
 			"products": describePriceCuts(cutLines),
 		}))
 	}
 	if isEarlierDay(actor, store, order.SoldAt) {
-		entries = append(entries, buildOrderAuditEntry(actionSaleBackdated, order, map[string]any{
+		entries = append(entries, buildOrderAuditEntry(auditActionSaleBackdated, order, map[string]any{
 			"amount": order.Total, "sold_at": order.SoldAt,
 		}))
 	}
@@ -59,14 +59,14 @@ func describePriceCuts(lines []lineRow) []map[string]any {
 }
 
 func buildReturnAuditEntry(order orderRow, plan returnPlan) ledger.AuditEntry {
-	return buildOrderAuditEntry(actionOrderReturned, order, map[string]any{
+	return buildOrderAuditEntry(auditActionOrderReturned, order, map[string]any{
 		"amount": plan.Amount, "unit_count": -countUnits(plan.Lines), "refund_amount": plan.RefundAmount,
 		"is_exchange": plan.ExchangeOrderID != nil,
 	})
 }
 
 func buildVoidAuditEntry(order orderRow, refunds []api.Refund, reason string) ledger.AuditEntry {
-	return buildOrderAuditEntry(actionOrderVoided, order, map[string]any{
+	return buildOrderAuditEntry(auditActionOrderVoided, order, map[string]any{
 		"amount": order.Total, "unit_count": order.UnitCount, "reason": reason,
 		"refund_amount": money.Sum(refunds, func(refund api.Refund) money.Amount { return refund.Amount }),
 	})

@@ -21,7 +21,7 @@ func CreateExchange(db *gorm.DB, actor authz.Actor, orderID uuid.UUID, request a
 		return api.Order{}, false, err
 	}
 	newOrderID := database.NewID()
-	key := newOrderKey(actor, request.ClientUUID, "create_exchange", orderID)
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "create_exchange").WithTarget(orderID)
 	return changeOrderOnce(db, actor, key, newOrderID, func(tx *gorm.DB) error {
 		order, store, err := lockOrder(tx, actor, orderID)
 		if err != nil {

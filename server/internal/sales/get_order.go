@@ -1,7 +1,6 @@
 package sales
 
 import (
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -54,30 +53,22 @@ type orderDetails struct {
 
 // GetOrder returns an order with its lines, payments and returns.
 func GetOrder(db *gorm.DB, actor authz.Actor, orderID uuid.UUID) (api.Order, error) {
-	var details orderDetails
-	var store authz.Store
-	err := readSnapshot(db, func(tx *gorm.DB) (err error) {
-		if details.Order, store, err = loadOrder(tx, actor, orderID); err != nil {
-			return err
+	return database.ReadSnapshot(db, func(tx *gorm.DB) (api.Order, error) {
+		order, store, err := loadOrder(tx, actor, orderID)
+		if err != nil {
+			return api.Order{}, err
 		}
+		details := orderDetails{Order: order}
 		if details.Lines, err = loadLines(tx, orderID); err != nil {
-			return err
+			return api.Order{}, err
 		}
 		if details.Payments, err = loadOrderPayments(tx, orderID); err != nil {
-			return err
+			return api.Order{}, err
 		}
-		return tx.Table("order_returns").Select("*", database.SelectMemberName("order_returns.created_by", "created_by_name")).
+		err = tx.Table("order_returns").Select("*", database.SelectMemberName("order_returns.created_by", "created_by_name")).
 			Where("order_id = ?", orderID).Order("occurred_at, id").Find(&details.Returns).Error
+		return toAPIOrder(actor, store, details), err
 	})
-	if err != nil {
-		return api.Order{}, err
-	}
-	return toAPIOrder(actor, store, details), nil
-}
-
-// readSnapshot runs read on one snapshot, so that figures from several statements agree.
-func readSnapshot(db *gorm.DB, read func(tx *gorm.DB) error) error {
-	return db.Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
 // loadOrder returns an order and its store: 404 if it is not the business's, 403 without access.

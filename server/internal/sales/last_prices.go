@@ -8,8 +8,6 @@ import (
 
 	"sizerun.app/server/api"
 	"sizerun.app/server/internal/authz"
-	"sizerun.app/server/internal/database"
-	"sizerun.app/server/internal/model"
 )
 
 // ListLastPrices returns the unit price of each product on the customer's latest non-voided order
@@ -28,10 +26,4 @@ func ListLastPrices(db *gorm.DB, actor authz.Actor, customerID uuid.UUID) (api.L
 		return api.LastPriceList{}, fmt.Errorf("list last prices: %w", err)
 	}
 	return api.LastPriceList{Items: prices}, nil
-}
-
-func checkCustomerExists(db *gorm.DB, actor authz.Actor, customerID uuid.UUID) error {
-	query := db.Select("id").Where("id = ? AND business_id = ?", customerID, actor.BusinessID)
-	_, err := database.TakeRow[model.Customer](query, "customer", customerID)
-	return err
 }

@@ -77,14 +77,11 @@ func filterOrders(db *gorm.DB, actor authz.Actor, stores []authz.Store, params a
 }
 
 func checkOrderFilter(db *gorm.DB, actor authz.Actor, params api.ListOrdersParams) error {
-	if params.StartDate != nil && params.EndDate != nil {
-		if err := authz.CheckDateRange(params.StartDate.Time, params.EndDate.Time); err != nil {
-			return err
-		}
+	if err := authz.CheckOptionalDateRange(params.StartDate, params.EndDate); err != nil {
+		return err
 	}
 	if params.Clerk != nil {
-		query := db.Select("id").Where("id = ? AND business_id = ?", params.Clerk, actor.BusinessID)
-		if _, err := database.TakeRow[model.Member](query, "member", params.Clerk); err != nil {
+		if _, err := database.TakeBusinessRow[model.Member](db.Select("id"), actor.BusinessID, "member", *params.Clerk); err != nil {
 			return err
 		}
 	}
@@ -117,4 +114,9 @@ func toAPIOrderSummary(store authz.Store, order orderRow) api.OrderSummary {
 		Total: order.Total, Paid: order.Paid, AmountOwed: order.GetAmountOwed(), UnitCount: order.UnitCount,
 		SoldAt: order.SoldAt, SoldDate: types.Date{Time: store.GetDate(order.SoldAt)},
 	}
+}
+
+func checkCustomerExists(db *gorm.DB, actor authz.Actor, customerID uuid.UUID) error {
+	_, err := database.TakeBusinessRow[model.Customer](db.Select("id"), actor.BusinessID, "customer", customerID)
+	return err
 }

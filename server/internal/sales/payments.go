@@ -19,7 +19,7 @@ import (
 
 // AddOrderPayment takes a payment for one order. The second result is false for a repeat.
 func AddOrderPayment(db *gorm.DB, actor authz.Actor, orderID uuid.UUID, request api.AddOrderPaymentRequest) (api.Order, bool, error) {
-	key := newOrderKey(actor, request.ClientUUID, "add_order_payment", orderID)
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "add_order_payment").WithTarget(orderID)
 	return changeOrderOnce(db, actor, key, orderID, func(tx *gorm.DB) error {
 		order, store, err := lockOrder(tx, actor, orderID)
 		if err != nil {
@@ -53,7 +53,7 @@ func CreateDebtPayment(
 		if err := checkBackdating(actor, "paid_at", payment.PaidAt); err != nil || !isEarlierDay(actor, store, payment.PaidAt) {
 			return err
 		}
-		return ledger.RecordAuditEntries(tx, actor, buildPaymentAuditEntry(actionPaymentBackdated, payment, customer, payment.Note))
+		return ledger.RecordAuditEntries(tx, actor, buildPaymentAuditEntry(auditActionPaymentBackdated, payment, customer, payment.Note))
 	})
 }
 
@@ -61,7 +61,7 @@ func CreateDebtPayment(
 func CreateWriteOff(db *gorm.DB, actor authz.Actor, customerID uuid.UUID, request api.CreateWriteOffRequest) (api.Payment, bool, error) {
 	payment := buildCustomerPayment(actor, api.PaymentKindWriteOff, customerID, request.Amount, request.Note)
 	return settleOldestDebtsOnce(db, actor, request.ClientUUID, payment, func(tx *gorm.DB, customer model.Customer) error {
-		return ledger.RecordAuditEntries(tx, actor, buildPaymentAuditEntry(actionDebtWrittenOff, payment, customer, payment.Note))
+		return ledger.RecordAuditEntries(tx, actor, buildPaymentAuditEntry(auditActionDebtWrittenOff, payment, customer, payment.Note))
 	})
 }
 
@@ -78,8 +78,7 @@ func settleOldestDebtsOnce(
 	db *gorm.DB, actor authz.Actor, clientUUID uuid.UUID, payment model.Payment,
 	checkAndAudit func(tx *gorm.DB, customer model.Customer) error,
 ) (api.Payment, bool, error) {
-	operation := fmt.Sprintf("create_%s_payment:%s", payment.Kind, payment.CustomerID)
-	key := database.IdempotencyKey{BusinessID: actor.BusinessID, ClientUUID: clientUUID, Operation: operation}
+	key := actor.BuildIdempotencyKey(&clientUUID, fmt.Sprintf("create_%s_payment", payment.Kind)).WithTarget(*payment.CustomerID)
 	paymentID, isCreated, err := database.RunOnce(db, key, payment.ID, func(tx *gorm.DB) error {
 		customer, err := ledger.LockCustomer(tx, actor, *payment.CustomerID)
 		if err != nil {

@@ -18,21 +18,19 @@ import (
 // PreviewReturn calculates a return or an exchange as CreateReturn or CreateExchange would now.
 func PreviewReturn(db *gorm.DB, actor authz.Actor, orderID uuid.UUID, request api.PreviewReturnRequest) (api.ReturnPreview, error) {
 	input := returnInput{Lines: request.Lines, ExchangeOrder: debt{Amount: lo.FromPtr(request.ExchangeTotal)}}
-	var plan returnPlan
-	err := readSnapshot(db, func(tx *gorm.DB) error {
+	return database.ReadSnapshot(db, func(tx *gorm.DB) (api.ReturnPreview, error) {
 		order, store, err := loadOrder(tx, actor, orderID)
 		if err != nil {
-			return err
+			return api.ReturnPreview{}, err
 		}
-		plan, err = planReturn(tx, actor, store, order, input)
-		return err
+		plan, err := planReturn(tx, actor, store, order, input)
+		return plan.ReturnPreview, err
 	})
-	return plan.ReturnPreview, err
 }
 
 // CreateReturn takes units of an order back. The second result is false for a repeat.
 func CreateReturn(db *gorm.DB, actor authz.Actor, orderID uuid.UUID, request api.CreateReturnRequest) (api.Order, bool, error) {
-	key := newOrderKey(actor, request.ClientUUID, "create_return", orderID)
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "create_return").WithTarget(orderID)
 	return changeOrderOnce(db, actor, key, orderID, func(tx *gorm.DB) error {
 		order, store, err := lockOrder(tx, actor, orderID)
 		if err != nil {
@@ -47,11 +45,6 @@ func CreateReturn(db *gorm.DB, actor authz.Actor, orderID uuid.UUID, request api
 		}
 		return recordReturn(tx, actor, order, plan)
 	})
-}
-
-// newOrderKey returns the key of a request that acts on an existing order.
-func newOrderKey(actor authz.Actor, clientUUID uuid.UUID, operation string, orderID uuid.UUID) database.IdempotencyKey {
-	return database.IdempotencyKey{BusinessID: actor.BusinessID, ClientUUID: clientUUID, Operation: operation + ":" + orderID.String()}
 }
 
 // changeOrderOnce runs apply unless key has been used, and returns the resulting order as it stands.

@@ -24,16 +24,14 @@ type voidPlan struct {
 
 // PreviewOrderVoid calculates a void as VoidOrder would now.
 func PreviewOrderVoid(db *gorm.DB, actor authz.Actor, orderID uuid.UUID) (api.VoidPreview, error) {
-	var plan voidPlan
-	err := readSnapshot(db, func(tx *gorm.DB) error {
+	return database.ReadSnapshot(db, func(tx *gorm.DB) (api.VoidPreview, error) {
 		order, store, err := loadOrder(tx, actor, orderID)
 		if err != nil {
-			return err
+			return api.VoidPreview{}, err
 		}
-		plan, err = planVoid(tx, actor, store, order)
-		return err
+		plan, err := planVoid(tx, actor, store, order)
+		return plan.VoidPreview, err
 	})
-	return plan.VoidPreview, err
 }
 
 // VoidOrder reverses an order's stock, payments and debt. A repeat changes nothing.

@@ -97,7 +97,7 @@ func recordPaymentVoid(tx *gorm.DB, actor authz.Actor, payment model.Payment, cu
 	if err := recordAllocations(tx, &customer.ID, reopened); err != nil {
 		return err
 	}
-	if err := ledger.RecordAuditEntries(tx, actor, buildPaymentAuditEntry(actionPaymentVoided, payment, customer, reason)); err != nil {
+	if err := ledger.RecordAuditEntries(tx, actor, buildPaymentAuditEntry(auditActionPaymentVoided, payment, customer, reason)); err != nil {
 		return err
 	}
 

@@ -26,9 +26,7 @@ func StartStocktake(db *gorm.DB, actor authz.Actor, request api.StartStocktakeRe
 		Status: api.StocktakeStatusCounting, StartedAt: actor.RequestTime, StartedBy: actor.MemberID,
 	}}
 
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: lo.FromPtrOr(request.ClientUUID, stocktake.ID), Operation: "start_stocktake",
-	}
+	key := actor.BuildIdempotencyKey(request.ClientUUID, "start_stocktake")
 	stocktakeID, isCreated, err := database.RunOnce(db, key, stocktake.ID, func(tx *gorm.DB) error {
 		return insertStocktake(tx, actor, stocktake)
 	})

@@ -42,12 +42,11 @@ func toStocktakeResponse(row stocktakeRow, _ int) api.Stocktake {
 
 // ListStocktakes returns a page of the stocktakes of one store or every accessible one, newest first.
 func ListStocktakes(db *gorm.DB, actor authz.Actor, params api.ListStocktakesParams) (api.StocktakeList, error) {
-	stores, err := actor.GetStores(params.Store)
+	storeIDs, err := actor.GetStoreIDs(params.Store)
 	if err != nil {
 		return api.StocktakeList{}, err
 	}
-	storeIDs := lo.Map(stores, func(store authz.Store, _ int) uuid.UUID { return store.ID })
-	query := selectStocktakes(db).Where("store_id = ANY(?)", database.UUIDArray(storeIDs))
+	query := selectStocktakes(db).Where("store_id = ANY(?)", storeIDs)
 	if params.Status != nil {
 		query = query.Where("status = ?", *params.Status)
 	}

@@ -31,9 +31,7 @@ func CreateTransfer(db *gorm.DB, actor authz.Actor, request api.CreateTransferRe
 		Note: text.Normalize(lo.FromPtr(request.Note)), CreatedAt: actor.RequestTime, CreatedBy: actor.MemberID,
 	}}
 
-	key := database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: lo.FromPtrOr(request.ClientUUID, transfer.ID), Operation: "create_transfer",
-	}
+	key := actor.BuildIdempotencyKey(request.ClientUUID, "create_transfer")
 	transferID, isCreated, err := database.RunOnce(db, key, transfer.ID, func(tx *gorm.DB) error {
 		if err := checkDestination(actor, transfer); err != nil {
 			return err

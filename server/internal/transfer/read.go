@@ -49,15 +49,9 @@ func selectTransfers(db *gorm.DB, actor authz.Actor) *gorm.DB {
 		"(SELECT coalesce(sum(qty - qty_received), 0) FROM transfer_lines WHERE transfer_id = transfers.id) AS shortage")
 }
 
-// getStoreIDs returns storeID, or every accessible store when it is nil.
-func getStoreIDs(actor authz.Actor, storeID *uuid.UUID) (database.UUIDArray, error) {
-	stores, err := actor.GetStores(storeID)
-	return lo.Map(stores, func(store authz.Store, _ int) uuid.UUID { return store.ID }), err
-}
-
 // ListTransfers returns a page of the transfers from or to a store, newest first.
 func ListTransfers(db *gorm.DB, actor authz.Actor, params api.ListTransfersParams) (api.TransferList, error) {
-	storeIDs, err := getStoreIDs(actor, params.Store)
+	storeIDs, err := actor.GetStoreIDs(params.Store)
 	if err != nil {
 		return api.TransferList{}, err
 	}
@@ -87,7 +81,7 @@ func ListTransfers(db *gorm.DB, actor authz.Actor, params api.ListTransfersParam
 // CountIncomingTransfers counts the sent transfers to storeID, or to every accessible store when it is nil.
 func CountIncomingTransfers(db *gorm.DB, actor authz.Actor, storeID *uuid.UUID) (api.IncomingTransferCount, error) {
 	var count api.IncomingTransferCount
-	storeIDs, err := getStoreIDs(actor, storeID)
+	storeIDs, err := actor.GetStoreIDs(storeID)
 	if err != nil {
 		return count, err
 	}

@@ -28,8 +28,7 @@ func changeTransfer(
 	db *gorm.DB, actor authz.Actor, transferID uuid.UUID, change func(*gorm.DB, *lockedTransfer) error,
 ) (api.Transfer, error) {
 	err := db.Transaction(func(tx *gorm.DB) error {
-		query := tx.Clauses(database.ForUpdate).Where("id = ? AND business_id = ?", transferID, actor.BusinessID)
-		row, err := database.TakeRow[model.Transfer](query, "transfer", transferID)
+		row, err := database.TakeBusinessRow[model.Transfer](tx.Clauses(database.ForUpdate), actor.BusinessID, "transfer", transferID)
 		if err != nil {
 			return err
 		}
