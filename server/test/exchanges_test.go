@@ -3,6 +3,7 @@ package test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -94,4 +95,18 @@ func TestVoidOfAnExchangeOrderRefundsItsCredit(t *testing.T) {
 	voidOrder(shop, apitest.Decode[api.Order](response))
 
 	assert.Equal(t, []string{"sale_payment card 50.00", "refund card -50.00"}, describeCashLedger(shop, shop.Store.ID))
+}
+
+func TestExchangeDoesNotLetAClerkRefundAnEarlierDaysPayment(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	variantID := createStockedVariant(shop, 1)
+	order, clerk := sellVariant(shop, variantID, 1, "50"), addClerk(shop)
+	shop.Server.AdvanceTime(24 * time.Hour)
+	exchange := buildExchangeRequest(order, 1, buildOrderLine(variantID, 1, "50"))
+	newOrder := apitest.Decode[api.Order](clerk.Post(getOrderPath(order, "exchanges"), exchange))
+
+	response := clerk.Post(getOrderPath(newOrder, "returns"), buildReturnRequest(newOrder, 1))
+
+	response.RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
 }

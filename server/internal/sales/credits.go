@@ -3,6 +3,7 @@ package sales
 import (
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -21,6 +22,7 @@ type credit struct {
 	Method api.PaymentMethod
 	// IsSalePayment is true when the payment was taken for the order that it is on.
 	IsSalePayment bool
+	PaidAt        time.Time
 	Amount        money.Amount
 }
 
@@ -41,7 +43,7 @@ type orderCredits []credit
 func loadOrderCredits(tx *gorm.DB, orderID uuid.UUID) (orderCredits, error) {
 	var credits []credit
 	err := tx.Raw(`
-		SELECT payments.id AS payment_id, kind, coalesce(method, '') AS method, sum(allocation.amount) AS amount,
+		SELECT payments.id AS payment_id, kind, coalesce(method, '') AS method, paid_at, sum(allocation.amount) AS amount,
 			payments.order_id IS NOT DISTINCT FROM allocation.order_id AS is_sale_payment
 		FROM payment_allocations AS allocation JOIN payments ON payments.id = payment_id
 		WHERE allocation.order_id = ?

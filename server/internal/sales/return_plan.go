@@ -55,10 +55,17 @@ func planReturn(tx *gorm.DB, actor authz.Actor, store authz.Store, order orderRo
 
 	plan.splitValue(order, credits, sumDebts(otherDebts), input.ExchangeOrder.Amount)
 	plan.RefundMethod = lo.FromPtrOr(input.RefundMethod, getPaidMethod(credits))
-	plan.IsPermitted = plan.RefundAmount.IsZero() || !isEarlierDay(actor, store, order.SoldAt) ||
-		actor.HasPermission(api.PermissionVoidOrder)
-	plan.moveCredits(order.ID, credits, append(otherDebts, input.ExchangeOrder))
+	refunded := plan.moveCredits(order.ID, credits, append(otherDebts, input.ExchangeOrder))
+	plan.IsPermitted = actor.HasPermission(api.PermissionVoidOrder) || !isEarlierDayRefund(actor, store, order, refunded)
 	return plan, nil
+}
+
+// isEarlierDayRefund also checks when the money was paid, because an exchange or a return can move
+// an earlier day's payment onto an order of today.
+func isEarlierDayRefund(actor authz.Actor, store authz.Store, order orderRow, refunded []credit) bool {
+	return slices.ContainsFunc(refunded, func(credit credit) bool {
+		return isEarlierDay(actor, store, lo.Earliest(order.SoldAt, credit.PaidAt))
+	})
 }
 
 // splitValue decides where the value of the returned lines goes. Only the last part is refunded.
@@ -79,7 +86,7 @@ func (p *returnPlan) splitValue(order orderRow, credits orderCredits, otherDebt,
 
 // moveCredits takes the paid part of the value off the order, and puts what is kept on debts.
 // A refund comes out of payments in its own method first, so a later void does not repeat it.
-func (p *returnPlan) moveCredits(orderID uuid.UUID, credits orderCredits, debts []debt) {
+func (p *returnPlan) moveCredits(orderID uuid.UUID, credits orderCredits, debts []debt) (refunded []credit) {
 	writtenOff := credits.take(p.WriteOffReduction, isWriteOff)
 	refundedInMethod := credits.take(p.RefundAmount, func(credit credit) bool { return credit.Method == p.RefundMethod })
 	refundedOtherwise := credits.take(p.RefundAmount.Sub(sumCredits(refundedInMethod)), isMoney)
@@ -87,6 +94,7 @@ func (p *returnPlan) moveCredits(orderID uuid.UUID, credits orderCredits, debts 
 
 	released := slices.Concat(writtenOff, refundedInMethod, refundedOtherwise, moved)
 	p.Allocations = append(releaseCredits(orderID, released), settleDebts(moved, debts)...)
+	return slices.Concat(refundedInMethod, refundedOtherwise)
 }
 
 // getPaidMethod returns the method of the first payment that is still on the order.

@@ -62,7 +62,7 @@ func changeOrderOnce(
 func planPermittedReturn(tx *gorm.DB, actor authz.Actor, store authz.Store, order orderRow, input returnInput) (returnPlan, error) {
 	plan, err := planReturn(tx, actor, store, order, input)
 	if err == nil && !plan.IsPermitted {
-		err = apperror.Forbidden("permission void_order is required to refund %s on an earlier day's order", plan.RefundAmount)
+		err = apperror.Forbidden("permission void_order is required to refund %s of an earlier day's order or payment", plan.RefundAmount)
 	}
 	return plan, err
 }
