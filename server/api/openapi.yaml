@@ -4604,10 +4604,10 @@ components:
         note: { type: string, maxLength: 500 }
     ReceivedTransferLine:
       type: object
-      required: [line_id, qty]
+      required: [line_id]
       properties:
         line_id: { type: string, format: uuid }
-        qty: { type: integer, minimum: 0, maximum: 1000000 }
+        qty: { type: integer, minimum: 0, maximum: 1000000, description: The sent quantity by default. }
     ReceiveTransferRequest:
       type: object
       properties:

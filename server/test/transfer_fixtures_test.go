@@ -37,6 +37,6 @@ func getTransferPath(transfer api.Transfer, action string) string {
 // receiveTransfer records that qty units of the first line arrived, and all of any other line.
 func receiveTransfer(client *apitest.Client, transfer api.Transfer, qty int) *apitest.Response {
 	return client.Post(getTransferPath(transfer, "receive"), apitest.JSON{
-		"lines": []api.ReceivedTransferLine{{LineID: transfer.Lines[0].ID, Qty: qty}},
+		"lines": []api.ReceivedTransferLine{{LineID: transfer.Lines[0].ID, Qty: &qty}},
 	})
 }

@@ -204,3 +204,13 @@ func TestIncomingCountCoversTransfersInTransitToTheStore(t *testing.T) {
 
 	assert.Zero(t, countIncoming(transfer.ToStore))
 }
+
+func TestTransferLineWithoutAQuantityArrivesInFull(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	transfer := transferNewProduct(shop, api.TransferStatusSent, 5)
+
+	shop.Post(getTransferPath(transfer, "receive"), apitest.JSON{"lines": []apitest.JSON{{"line_id": transfer.Lines[0].ID}}})
+
+	assert.Equal(t, 5, getStockQty(shop, transfer.ToStore, transfer.Lines[0].VariantID))
+}

@@ -62,9 +62,6 @@ func Sum[Item any](items []Item, getAmount func(Item) Amount) Amount {
 // Min returns the smaller of a and b.
 func Min(a, b Amount) Amount { return Amount{decimal.Min(a.value, b.value)} }
 
-// Max returns the larger of a and b.
-func Max(a, b Amount) Amount { return Amount{decimal.Max(a.value, b.value)} }
-
 // Add returns a + b.
 func (a Amount) Add(b Amount) Amount { return Amount{a.value.Add(b.value)} }
 

@@ -68,7 +68,7 @@ func ReceiveTransfer(db *gorm.DB, actor authz.Actor, transferID uuid.UUID, reque
 	})
 }
 
-// setReceivedQuantities sets QtyReceived on every line: the sent quantity unless receivedLines names it.
+// setReceivedQuantities sets QtyReceived on every line: the sent quantity unless receivedLines gives one.
 func setReceivedQuantities(lines []model.TransferLine, receivedLines []api.ReceivedTransferLine) error {
 	linesByID := map[uuid.UUID]*model.TransferLine{}
 	for _, line := range lo.ToSlicePtr(lines) {
@@ -81,10 +81,10 @@ func setReceivedQuantities(lines []model.TransferLine, receivedLines []api.Recei
 		if !isFound {
 			return apperror.NotFound("transfer line", receivedLine.LineID).WithDetails(api.ErrorDetail{LineID: &receivedLine.LineID})
 		}
-		if receivedLine.Qty > line.Qty {
+		line.QtyReceived = new(lo.FromPtrOr(receivedLine.Qty, line.Qty))
+		if *line.QtyReceived > line.Qty {
 			details = append(details, api.ErrorDetail{LineID: &line.ID, AvailableQty: &line.Qty})
 		}
-		line.QtyReceived = &receivedLine.Qty
 	}
 	if len(details) > 0 {
 		return apperror.New(api.ErrorCodeReceiptQtyExceeded, "qty exceeds the sent quantity on %d line(s)", len(details)).
