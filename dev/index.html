@@ -22,6 +22,17 @@
         font-family: Inter-Bold;
         src: url(/assets/src/assets/fonts/Inter-Bold.ttf);
       }
+      /* Inter has no Chinese glyphs, and a browser's fallback ignores the weight of the font file. */
+      @font-face {
+        font-family: Inter-SemiBold;
+        src: local('PingFang SC Semibold'), local('Noto Sans CJK SC Bold');
+        unicode-range: U+3000-9FFF, U+FF00-FFEF;
+      }
+      @font-face {
+        font-family: Inter-Bold;
+        src: local('PingFang SC Semibold'), local('Noto Sans CJK SC Bold');
+        unicode-range: U+3000-9FFF, U+FF00-FFEF;
+      }
       @font-face {
         font-family: MaterialDesignIcons;
         src: url(/assets/node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);

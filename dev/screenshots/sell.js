@@ -1,4 +1,3 @@
-const { Shop } = require('../../e2e/support');
 const { scene, stateScene } = require('./support');
 
 // A click that a closing sheet intercepts is retried after scrolling, which would move the grid.
@@ -141,33 +140,3 @@ for (const [name, arrangeNetwork] of Object.entries(CATALOG_STATES)) {
     { role: null },
   );
 }
-
-/** Signs in to a new shop in dong and adds size runs of a long-named 12 × 10 style with no photo. */
-async function fillLargeCart(context) {
-  const { app, publicApi, t } = context;
-  const shop = await Shop.create(publicApi, { currency: 'VND' });
-  await shop.createProduct({
-    name: 'Áo khoác dạ dáng dài hai hàng khuy lót lụa bộ sưu tập mùa đông',
-    cost: '900000',
-    retail_price: '12450000',
-    wholesale_price: '9850000',
-    colors: 'Đen,Trắng,Xanh than,Đỏ đô,Rêu,Be,Nâu bò,Xám,Hồng,Tím,Cam,Vàng'.split(','),
-    sizes: 'XXS,XS,S,M,L,XL,2XL,3XL,4XL,5XL'.split(','),
-    qty: 1200,
-  });
-  await app.signIn(shop.owner);
-  await addSizeRuns(context, 'TS-1', ['Xanh than', 'Đen']);
-  await app.getByLabel(t('components:grid.sizeRuns', { color: 'Đen' })).fill('120');
-}
-
-stateScene('large-quantities', context => fillLargeCart(context), { role: null });
-
-stateScene(
-  'large-checkout',
-  async context => {
-    await fillLargeCart(context);
-    await context.app.getByTestId('grid-done').click();
-    await openCheckout(context);
-  },
-  { role: null },
-);

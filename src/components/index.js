@@ -14,7 +14,7 @@ export { Fab } from './Button/Fab';
 export { IconButton } from './Button/IconButton';
 export { Card, ListCard } from './Card/Card';
 export { CardList } from './CardList/CardList';
-export { CartLine, LineProblem } from './CartLine/CartLine';
+export { CartLine, isLongAmount, LineProblem } from './CartLine/CartLine';
 export { SizeTable } from './CartLine/SizeTable';
 export { Chip, ChipRow } from './Chip/Chip';
 export { FilterChip } from './Chip/FilterChip';

@@ -53,6 +53,8 @@ export function createDateFormat({ language, utcOffset, getCurrentInstant }) {
   const formatDate = (value, style = 'medium') =>
     format(parseDateString(toDate(value)), patterns[style], { locale });
 
+  const isInCurrentYear = date => date.slice(0, 4) === getToday().slice(0, 4);
+
   function formatRelativeDate(value) {
     const date = toDate(value);
     const today = getToday();
@@ -62,8 +64,14 @@ export function createDateFormat({ language, utcOffset, getCurrentInstant }) {
     if (date === addDays(today, -1)) {
       return t('common:yesterday');
     }
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isCurrentYear ? 'short' : 'medium');
+    return formatDate(date, isInCurrentYear(date) ? 'short' : 'medium');
+  }
+
+  function formatDateRange(startDate, endDate) {
+    const style = isInCurrentYear(startDate) && isInCurrentYear(endDate) ? 'short' : 'medium';
+    return startDate === endDate
+      ? formatDate(startDate, style)
+      : `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
   }
 
   return {
@@ -75,9 +83,6 @@ export function createDateFormat({ language, utcOffset, getCurrentInstant }) {
     formatRelativeDate,
     formatDateTime: instant => `${formatDate(instant)}, ${formatTime(instant)}`,
     formatRelativeDateTime: instant => `${formatRelativeDate(instant)} ${formatTime(instant)}`,
-    formatDateRange: (startDate, endDate, style) =>
-      startDate === endDate
-        ? formatDate(startDate, style)
-        : `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`,
+    formatDateRange,
   };
 }

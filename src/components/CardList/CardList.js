@@ -111,18 +111,20 @@ export function CardList({
 
 const useStyles = makeStyles(({ colors }) => ({
   sectionHeader: { paddingBottom: spacing.md },
+  // The divider is a top border: FlashList ignores a 1-point change in a recycled row's height, so
+  // the next row can cover a bottom one.
   row: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
   },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   footer: { paddingTop: spacing.md },
 }));

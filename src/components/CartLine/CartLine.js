@@ -8,8 +8,10 @@ import { ProductPhoto } from '../ProductPhoto/ProductPhoto';
 import { Text } from '../Text/Text';
 import { SizeTable } from './SizeTable';
 
-// A longer amount moves under the caption, so that it does not squeeze the name.
 const MAX_INLINE_AMOUNT_LENGTH = 12;
+
+/** A long formatted amount goes under a line's caption, so that it does not squeeze the name. */
+export const isLongAmount = amount => amount?.length > MAX_INLINE_AMOUNT_LENGTH;
 
 /** One product of a document with its size table. `failingVariantIds` highlights the line. */
 export function CartLine({
@@ -25,7 +27,7 @@ export function CartLine({
 }) {
   const styles = useStyles();
 
-  const isAmountLong = amount?.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isAmountLong = isLongAmount(amount);
   const amountText = amount ? (
     <Text weight="semibold" isNumeric>
       {amount}

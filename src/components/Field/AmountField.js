@@ -36,6 +36,7 @@ export function AmountField({ value = '', onChange, error, onFocus, onBlur, ...f
       returnKeyType="done"
       selectTextOnFocus
       maxLength={24}
+      placeholder={formatMoney(0)}
       {...fieldProps}
       value={text}
       selection={isSelectingAll ? { start: 0, end: text.length } : undefined}

@@ -5,6 +5,8 @@ import { spacing, useTheme } from '../../theme';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 
+const CHARACTER_WIDTH = 9;
+
 function LegendLabel({ segment, variant }) {
   return (
     <Row gap={6} style={styles.label}>
@@ -47,6 +49,9 @@ function GridLegend({ segments }) {
 }
 
 function RowsLegend({ segments, total }) {
+  const valueLength = Math.max(...segments.map(segment => segment.formattedValue.length));
+  const valueStyle = { minWidth: valueLength * CHARACTER_WIDTH };
+
   return segments.map(segment => (
     <Row key={segment.key} accessible gap={spacing.md}>
       <Column flex>
@@ -55,7 +60,7 @@ function RowsLegend({ segments, total }) {
       <Text variant="bodySmall" color="textSecondary" isNumeric>
         {`${total > 0 ? Math.round((100 * Math.max(segment.value, 0)) / total) : 0}%`}
       </Text>
-      <Text weight="medium" align="right" isNumeric style={styles.rowValue}>
+      <Text weight="medium" align="right" isNumeric style={valueStyle}>
         {segment.formattedValue}
       </Text>
     </Row>
@@ -64,12 +69,18 @@ function RowsLegend({ segments, total }) {
 
 const LEGENDS = { columns: ColumnsLegend, grid: GridLegend, rows: RowsLegend };
 
+// Longer values do not fit side by side on a phone, so each takes a row.
+const MAX_COLUMN_VALUE_LENGTH = 11;
+
 /** `segments` are `{key, label, value, formattedValue, color}`; only positive values are drawn. */
 export function StackedBar({ segments, legend = 'columns', style }) {
   const { colors } = useTheme();
   const drawnSegments = segments.filter(segment => segment.value > 0);
   const total = sumBy(drawnSegments, 'value');
-  const Legend = LEGENDS[legend];
+  const hasLongValue = segments.some(
+    segment => segment.formattedValue.length > MAX_COLUMN_VALUE_LENGTH,
+  );
+  const Legend = hasLongValue ? RowsLegend : LEGENDS[legend];
 
   return (
     <Column gap={spacing.md} style={style}>
@@ -95,5 +106,4 @@ const styles = StyleSheet.create({
   marker: { width: 8, height: 8, borderRadius: 2 },
   label: { flexShrink: 1 },
   gridEntry: { minWidth: '46%', flexGrow: 1 },
-  rowValue: { minWidth: 76 },
 });

@@ -55,7 +55,7 @@ function CashEntryPane({ entry, onOpenDocument }) {
 
 export const CashJournalScreen = observer(function CashJournalScreen({ navigation }) {
   const { t } = useTranslation('cash');
-  const { formatDate, getToday } = useFormat();
+  const { formatRelativeDate, getToday } = useFormat();
   const { storeId, store } = useStores().session;
   const { isWide } = useLayout();
   const getDocumentLink = useDocumentLink();
@@ -118,7 +118,7 @@ export const CashJournalScreen = observer(function CashJournalScreen({ navigatio
       <QueryState query={query} skeleton={<DetailSkeleton isInset />}>
         <CardList
           pagedQuery={query}
-          sections={groupIntoDateSections(query.items, formatDate)}
+          sections={groupIntoDateSections(query.items, formatRelativeDate)}
           header={
             summaryQuery.data && (
               <CashSummaryCard summary={summaryQuery.data} range={range} method={method} />

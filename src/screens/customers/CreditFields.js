@@ -55,6 +55,7 @@ export function CreditFields({ control, customer }) {
           control={control}
           name="credit_limit"
           label={t('form.creditLimit')}
+          placeholder=""
           helper={t('form.creditLimitHelp')}
         />
       </Card>

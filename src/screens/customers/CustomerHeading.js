@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Avatar, Column, IconButton, Row, showToast, Text } from '../../components';
+import { Avatar, Column, Icon, IconButton, Row, showToast, Text } from '../../components';
 import { spacing } from '../../theme';
 import { describeCustomer } from '../../utils/customerEntries';
 
@@ -36,9 +36,14 @@ export function CustomerHeading({ customer }) {
         ) : null}
       </Row>
       {customer.note ? (
-        <Text variant="bodySmall" color="textSecondary">
-          {customer.note}
-        </Text>
+        <Row gap={6} align="flex-start">
+          <Icon name="note-text-outline" size={18} color="textSecondary" />
+          <Column flex>
+            <Text variant="bodySmall" color="textSecondary">
+              {customer.note}
+            </Text>
+          </Column>
+        </Row>
       ) : null}
     </Column>
   );

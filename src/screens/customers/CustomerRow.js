@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListItem, StatusBadge } from '../../components';
+import { Avatar, ListItem, StatusBadge, Text } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { describeCustomer } from '../../utils/customerEntries';
 import { isDebtor } from './sortCustomers';
@@ -16,7 +16,11 @@ export function CustomerRow({ customer, isSelected, onPress }) {
     <ListItem
       leading={<Avatar name={customer.name} />}
       title={customer.name}
-      subtitle={describeCustomer(customer)}
+      subtitle={
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          {describeCustomer(customer)}
+        </Text>
+      }
       value={hasDebt ? formatMoney(customer.balance) : undefined}
       valueColor="warning"
       valueCaption={

@@ -45,7 +45,7 @@ function ExpenseRow({ expense, isSelected, onPress }) {
 
 export const ExpensesScreen = observer(function ExpensesScreen({ navigation }) {
   const { t } = useTranslation('expenses');
-  const { formatDate, formatMoney, getToday } = useFormat();
+  const { formatRelativeDate, formatMoney, getToday } = useFormat();
   const { storeId, store } = useStores().session;
   const { isWide } = useLayout();
   const confirmDiscard = useContext(DiscardDialogContext);
@@ -109,7 +109,7 @@ export const ExpensesScreen = observer(function ExpensesScreen({ navigation }) {
           <CardList
             pagedQuery={query}
             hasFab
-            sections={groupIntoDateSections(query.items, formatDate)}
+            sections={groupIntoDateSections(query.items, formatRelativeDate)}
             header={
               <Card>
                 <Figure

@@ -4,9 +4,10 @@ export const MENU_SECTIONS = [
     key: 'money',
     tiles: [
       { routeName: 'Customers', icon: 'account-group-outline' },
+      { routeName: 'Orders', icon: 'receipt-text-outline' },
+      { routeName: 'Collection', icon: 'hand-coin-outline' },
       { routeName: 'CashJournal', icon: 'book-open-outline' },
       { routeName: 'Expenses', icon: 'wallet-outline' },
-      { routeName: 'Orders', icon: 'receipt-text-outline' },
       { routeName: 'DayClose', icon: 'cash-register' },
     ],
   },

@@ -48,7 +48,7 @@ export const ReportsScreen = observer(function ReportsScreen() {
       header={
         <>
           <TabHeader hasBanner={false} isAllStores={isAllStores} onAllStoresChange={setIsAllStores}>
-            <Row gap={spacing.md} style={styles.controls}>
+            <Row gap={spacing.md}>
               {isWide ? <SegmentedControl {...kindProps} style={styles.kinds} /> : null}
               <PeriodStepper period={period} onChange={setSelection} />
             </Row>
@@ -65,7 +65,6 @@ export const ReportsScreen = observer(function ReportsScreen() {
 });
 
 const styles = StyleSheet.create({
-  controls: { flexShrink: 1 },
   kinds: { width: 300 },
   tabs: { marginBottom: spacing.sm },
 });

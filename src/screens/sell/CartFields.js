@@ -18,7 +18,6 @@ export const DiscountField = observer(function DiscountField({ hasLabel, style }
       isInline
       label={hasLabel ? t('common:discount') : undefined}
       accessibilityLabel={t('common:discount')}
-      placeholder={formatMoney(0)}
       value={current.discount}
       onChange={current.setDiscount}
       error={

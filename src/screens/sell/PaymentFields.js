@@ -19,7 +19,6 @@ import { isPositiveAmount, minAmount } from '../../utils/money';
 
 const PaymentRow = observer(function PaymentRow({ index, isCompact }) {
   const { t } = useTranslation('sell');
-  const { formatMoney } = useFormat();
   const { current } = useStores().cart;
   const payment = current.payments[index];
   const isSplit = current.payments.length > 1;
@@ -37,7 +36,6 @@ const PaymentRow = observer(function PaymentRow({ index, isCompact }) {
           flex
           isInline
           label={isSplit ? methodName : t('payment.paid')}
-          placeholder={formatMoney(0)}
           value={current.paymentAmounts[index]}
           onChange={amount => current.setPaymentAmount(index, amount)}
           testID={`payment-amount-${index}`}

@@ -68,14 +68,17 @@ export function AddPaymentSheet({ order, isVisible, onClose }) {
       }
     >
       <Fieldset isDisabled={isRequestFrozen || isSubmitting}>
-        <FormPaymentMethodPicker control={form.control} name="method" />
         <FormAmountField
           control={form.control}
           name="amount"
           rules={rules}
           label={t('common:amount')}
-          isInline
           testID="payment-amount"
+        />
+        <FormPaymentMethodPicker
+          control={form.control}
+          name="method"
+          label={t('customers:payment.method')}
         />
       </Fieldset>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}

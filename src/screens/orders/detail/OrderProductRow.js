@@ -2,12 +2,20 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, ProductPhoto, Row, StatusBadge, Text } from '../../../components';
+import { Column, isLongAmount, ProductPhoto, Row, StatusBadge, Text } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { spacing } from '../../../theme';
 
-function ColorRow({ row }) {
+const CHARACTER_WIDTH = 9;
+
+/** Returns one width that holds any size and quantity of `rows`, so that the cells form columns. */
+function getCellWidth(rows) {
+  const lengths = rows.flatMap(row => row.cells.map(cell => `${cell.size}×${cell.qty}`.length));
+  return Math.max(...lengths) * CHARACTER_WIDTH + spacing.sm;
+}
+
+function ColorRow({ row, cellWidth }) {
   return (
     <Row align="flex-start" gap={spacing.xs}>
       {row.color ? (
@@ -19,7 +27,12 @@ function ColorRow({ row }) {
         {row.cells
           .filter(cell => cell.qty > 0)
           .map(cell => (
-            <Text key={cell.size} variant="bodySmall" color="textSecondary" style={styles.cell}>
+            <Text
+              key={cell.size}
+              variant="bodySmall"
+              color="textSecondary"
+              style={{ minWidth: cellWidth }}
+            >
               {cell.size}
               <Text variant="bodySmall" weight="semibold">{`×${cell.qty}`}</Text>
             </Text>
@@ -35,6 +48,14 @@ export const OrderProductRow = observer(function OrderProductRow({ group }) {
   const { formatMoney, formatNumber } = useFormat();
   const product = useStores().catalog.getProduct(group.productId);
   const hasOptions = group.lines.some(line => line.color || line.size);
+  const amount = formatMoney(group.amount);
+  const isAmountLong = isLongAmount(amount);
+  const amountText = (
+    <Text weight="semibold" isNumeric>
+      {amount}
+    </Text>
+  );
+  const cellWidth = getCellWidth(group.rows);
 
   return (
     <Row align="flex-start" gap={spacing.md} style={styles.row}>
@@ -44,9 +65,7 @@ export const OrderProductRow = observer(function OrderProductRow({ group }) {
           <Text weight="semibold" style={styles.name}>
             {group.name}
           </Text>
-          <Text weight="semibold" isNumeric>
-            {formatMoney(group.amount)}
-          </Text>
+          {isAmountLong ? null : amountText}
         </Row>
         <Row justify="space-between">
           <Text variant="bodySmall" color="textSecondary" style={styles.name}>
@@ -56,7 +75,10 @@ export const OrderProductRow = observer(function OrderProductRow({ group }) {
             <StatusBadge isDense tone="warning" label={t('status.returned')} />
           ) : null}
         </Row>
-        {hasOptions ? group.rows.map(row => <ColorRow key={row.color} row={row} />) : null}
+        {isAmountLong ? amountText : null}
+        {hasOptions
+          ? group.rows.map(row => <ColorRow key={row.color} row={row} cellWidth={cellWidth} />)
+          : null}
       </Column>
     </Row>
   );
@@ -66,5 +88,4 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   name: { flex: 1 },
   color: { width: 56 },
-  cell: { minWidth: 41, paddingRight: spacing.xs },
 });

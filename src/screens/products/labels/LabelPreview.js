@@ -5,6 +5,7 @@ import { Row, Text } from '../../../components';
 import { makeStyles, radii, spacing, useTheme } from '../../../theme';
 import { buildBarcodeShape } from '../../../utils/barcode';
 
+/** Keeps the colours of paper in dark mode. */
 export function LabelPreview({ label }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -12,24 +13,24 @@ export function LabelPreview({ label }) {
 
   return (
     <View style={styles.label}>
-      <Text variant="bodySmall" weight="bold" numberOfLines={1}>
+      <Text color="onPhotoLabel" variant="bodySmall" weight="bold" numberOfLines={1}>
         {label.name}
       </Text>
       <Row>
-        <Text variant="bodySmall" numberOfLines={1} style={styles.detail}>
+        <Text color="onPhotoLabel" variant="bodySmall" numberOfLines={1} style={styles.detail}>
           {label.detail}
         </Text>
-        <Text variant="title" weight="bold" isNumeric>
+        <Text color="onPhotoLabel" variant="title" weight="bold" isNumeric>
           {label.price}
         </Text>
       </Row>
       {shape ? (
         <Svg width="100%" height={48} viewBox={shape.viewBox} preserveAspectRatio="none">
-          <Path d={shape.path} fill={colors.text} />
+          <Path d={shape.path} fill={colors.onPhotoLabel} />
         </Svg>
       ) : null}
       {label.barcode ? (
-        <Text variant="micro" align="center" isNumeric numberOfLines={1}>
+        <Text color="onPhotoLabel" variant="micro" align="center" isNumeric numberOfLines={1}>
           {label.barcode}
         </Text>
       ) : null}
@@ -49,7 +50,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.badge,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.photoLabel,
   },
   detail: { flex: 1 },
 }));

@@ -9,13 +9,13 @@ import { formatVariantName } from '../../../utils/text';
 
 const TEXT_COLORS = { normal: 'text', low: 'warning', soldOut: 'error' };
 const CELL_HIT_SLOP = 2;
-const DIGIT_WIDTH = 9;
-const MIN_DIGIT_COUNT = 3;
+const DIGIT_WIDTH = 10;
+const MIN_COLUMN_WIDTH = 32;
 
 /** Rows are laid out apart, so a column's width has to be set from its longest text. */
 function getColumnWidth(texts, fontScale) {
-  const digitCount = max([MIN_DIGIT_COUNT, ...texts.map(text => text.length)]);
-  return (digitCount + 1) * DIGIT_WIDTH * fontScale;
+  const digitCount = max(texts.map(text => text.length));
+  return max([MIN_COLUMN_WIDTH, digitCount * DIGIT_WIDTH + spacing.xs]) * fontScale;
 }
 
 function getStockStatus(variant, qty) {
