@@ -66,17 +66,22 @@ export const SessionStore = types
     getServerTime: () => new Date(Date.now() + self.clockOffsetMs).toISOString(),
     hasPermission: permission => self.member?.permissions.includes(permission) ?? false,
 
-    /** `access` is a list of permissions that are all required, or one of the levels below. */
+    /**
+     * `access` is a list of permissions that are all required, or one of the levels below. A
+     * member's screens work in the current store, so they all need one.
+     */
     hasAccess(access = 'member') {
+      const hasStore = self.member !== null && self.store !== null;
       if (Array.isArray(access)) {
-        return self.member !== null && access.every(self.hasPermission);
+        return hasStore && access.every(self.hasPermission);
       }
       return {
         signed_out: !self.isSignedIn,
         user: self.isSignedIn,
         non_member: self.isSignedIn && self.member === null,
-        member: self.member !== null,
-        manager: self.isManager,
+        member_without_store: self.member !== null && !hasStore,
+        member: hasStore,
+        manager: hasStore && self.isManager,
         owner: self.isOwner,
       }[access];
     },

@@ -18,14 +18,15 @@ export const AppNavigator = observer(function AppNavigator({ navigationRef }) {
   const allowedRoutes = routes.filter(route => session.hasAccess(route.access));
   const joinedNames = allowedRoutes.map(route => route.name).join();
   const routeNames = useMemo(() => new Set(joinedNames.split(',')), [joinedNames]);
+  const hasHome = session.hasAccess('member');
 
   return (
     <RouteNamesContext value={routeNames}>
       <NavigationContainer ref={navigationRef} theme={navigationTheme}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {/* A change of membership closes every screen, those of any signed-in user included. */}
-          <Stack.Group navigationKey={session.member?.id ?? 'no-member'}>
-            {session.member && <Stack.Screen name={HOME_ROUTE_NAME} component={HomeTabs} />}
+          <Stack.Group navigationKey={hasHome ? session.member.id : 'no-home'}>
+            {hasHome && <Stack.Screen name={HOME_ROUTE_NAME} component={HomeTabs} />}
             {allowedRoutes
               .filter(route => !TAB_NAMES.includes(route.name))
               .map(({ name, component }) => (

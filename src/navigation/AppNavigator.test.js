@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { AppProviders } from '../AppProviders';
-import { buildMember } from '../testing/builders';
+import { buildMember, buildStore } from '../testing/builders';
 import { createTestStores } from '../testing/createTestStores';
 import { AppNavigator } from './AppNavigator';
 
@@ -21,6 +21,11 @@ async function renderApp(options) {
 test.each([
   ['a signed-out user', { isSignedIn: false }, 'SignIn'],
   ['a user without a business', { member: null }, 'CreateBusiness'],
+  [
+    'a clerk whose only store is deactivated',
+    { member: buildMember({ role: 'clerk' }), stores: [buildStore({ active: false })] },
+    'NoStore',
+  ],
   ['a member who is offline', { isOnline: false }, 'SellRoot'],
 ])('%s starts on the first route that they have', async (_, options, expected) => {
   const { navigation } = await renderApp(options);
