@@ -55,7 +55,7 @@ export function Modal({
       navigationBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
         <View style={[styles.frame, isCentered ? styles.centeredFrame : styles.bottomFrame]}>
           <View
             testID={testID}
