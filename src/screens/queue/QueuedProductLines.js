@@ -21,7 +21,9 @@ export function QueuedProductLines({ product, lines, error, canAdjustStock }) {
   const openAdjustment = () =>
     navigation.navigate('StockAdjustment', {
       productId: product.id,
-      variantId: failingVariantIds[0],
+      missingQuantities: Object.fromEntries(
+        shortages.map(({ line, availableQty }) => [line.variant_id, line.qty - availableQty]),
+      ),
     });
 
   return (

@@ -45,7 +45,12 @@ export const CartItemLine = observer(function CartItemLine({ item, onPress, onFa
   const adjustStock = () =>
     navigation.navigate('StockAdjustment', {
       productId: product.id,
-      variantId: shortages[0].variant.id,
+      missingQuantities: Object.fromEntries(
+        shortages.map(({ variant, availableQty }) => [
+          variant.id,
+          quantities[variant.id] - availableQty,
+        ]),
+      ),
     });
 
   return (

@@ -38,24 +38,23 @@ function describeError(t, error, product) {
   });
 }
 
-const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, variantId }) {
+const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, missingQuantities }) {
   const { t } = useTranslation('products');
   const { formatNumber } = useFormat();
   const { session } = useStores();
   const store = session.getStore(storeId ?? session.storeId);
   const storeStock = useStoreStock(product).stores.find(candidate => candidate.id === store.id);
-  // A single variant comes from a sale that lacks stock, so the piece in hand has been found.
-  const [reason, setReason] = useState(variantId ? 'found' : 'damaged');
-  const [quantities, setQuantities] = useState({});
+  // The units that a sale lacks are in the buyer's hands, so they have been found.
+  const [reason, setReason] = useState(missingQuantities ? 'found' : 'damaged');
+  const [quantities, setQuantities] = useState(missingQuantities ?? {});
   const adjustment = useCreateStockAdjustment();
 
   const getQty = id => storeStock?.getQty(id) ?? 0;
   const stockedProduct = selectStockedVariants(product, getQty);
-  const onlyVariant = stockedProduct.variants.find(variant => variant.id === variantId);
-  const variants = onlyVariant ? [onlyVariant] : stockedProduct.variants;
+  const { variants } = stockedProduct;
   const sign = SIGNS_BY_REASON[reason];
   const unitCount = countUnits(variants, quantities);
-  const { leaveScreen } = useUnsavedChangesGuard(unitCount > 0);
+  const { leaveScreen } = useUnsavedChangesGuard(unitCount > 0 && quantities !== missingQuantities);
 
   const getCaption = ({ id }) => {
     const qtyText = formatNumber(getQty(id));
@@ -107,7 +106,7 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
         </FieldFrame>
         <Card>
           <QuantityGrid
-            product={{ ...stockedProduct, variants }}
+            product={stockedProduct}
             quantities={quantities}
             onChange={changes => setQuantities(current => ({ ...current, ...changes }))}
             getCaption={getCaption}
@@ -119,13 +118,15 @@ const AdjustmentForm = observer(function AdjustmentForm({ product, storeId, vari
   );
 });
 
-/** Params: `productId`, and optionally `storeId` and the one `variantId` to correct. */
+/** Params: `productId`, optionally `storeId` and a sale's `missingQuantities` by variant ID. */
 export function StockAdjustmentScreen({ route }) {
   const { t } = useTranslation('products');
-  const { productId, storeId, variantId } = route.params;
+  const { productId, storeId, missingQuantities } = route.params;
   return (
     <CachedProduct productId={productId} title={t('adjustment.title')}>
-      {product => <AdjustmentForm product={product} storeId={storeId} variantId={variantId} />}
+      {product => (
+        <AdjustmentForm product={product} storeId={storeId} missingQuantities={missingQuantities} />
+      )}
     </CachedProduct>
   );
 }
