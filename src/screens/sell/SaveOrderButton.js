@@ -52,6 +52,7 @@ export const SaveOrderButton = observer(function SaveOrderButton({ onSaved }) {
     onSaved({
       ...(result ? { orderId: result.id } : { clientUuid }),
       changeDue: settlement.change,
+      debtPaid: debtPaymentError ? undefined : settlement.debtPaid,
       isNewSale: true,
     });
   };
