@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'lodash';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ListItem, Text } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useDocumentLink } from '../../hooks/useDocumentLink';
 import { useRouteNames } from '../../hooks/useHasRoute';
+import { joinDetails } from '../../utils/text';
 import { describeEntry } from './describeEntry';
 
 function useEntryLink(entry) {
@@ -31,7 +31,11 @@ export function AuditRow({ entry, storeName, onPress }) {
   const { icon, tone, title, summary, amount, hasDocument } = describeEntry(entry, t, format);
   const openDocument = useEntryLink(entry);
   const handlePress = onPress ?? (hasDocument ? openDocument : undefined);
-  const byline = compact([format.formatTime(entry.occurred_at), entry.created_by_name, storeName]);
+  const byline = joinDetails(
+    format.formatTime(entry.occurred_at),
+    entry.created_by_name,
+    storeName,
+  );
 
   return (
     <ListItem
@@ -46,7 +50,7 @@ export function AuditRow({ entry, storeName, onPress }) {
             </Text>
           ) : null}
           <Text variant="caption" weight="medium" color="textSecondary">
-            {byline.join(' · ')}
+            {byline}
           </Text>
         </Column>
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, CardList, ListItem, Sheet } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { getErrorMessage } from '../../utils/errors';
-import { getShortReference, formatVariantName } from '../../utils/text';
+import { formatVariantName, getShortReference, joinDetails } from '../../utils/text';
 
 const AMOUNT_PATTERN = /^\d+(\.\d+)?$/;
 
@@ -16,7 +16,7 @@ function RejectedContent({ details }) {
 
   const lineRows = details.lines.map(line => ({
     title: line.product_name || t('rejected.unknownProduct'),
-    subtitle: compact([line.product_code, formatVariantName(line)]).join(' · '),
+    subtitle: joinDetails(line.product_code, formatVariantName(line)),
     value: compact([formatNumber(line.qty), formatSentAmount(line.unit_price)]).join(' × '),
   }));
   const discountRows =
@@ -67,7 +67,7 @@ export function RejectedRequestSheet({ entry, ...sheetProps }) {
       isTall
       isScrollable={false}
       title={t('action.request_rejected')}
-      subtitle={compact(subtitleParts).join(' · ')}
+      subtitle={joinDetails(...subtitleParts)}
     >
       <RejectedContent details={details} />
     </Sheet>

@@ -1,10 +1,9 @@
-import { compact, flatten } from 'lodash';
+import { flatten } from 'lodash';
 
+import { joinDetails } from '../../utils/text';
 import { ACTIONS } from './actions';
 
 const MAX_LISTED_COUNT = 3;
-
-const joinParts = parts => compact(parts).join(' · ');
 
 /** Returns the functions that turn an entry's `details` into text. Each accepts an absent value. */
 function createFormatters(t, format) {
@@ -36,7 +35,7 @@ export function describeEntry({ action, details, member_name: memberName }, t, f
     title: t([`action.${action}`, 'action.unknown'], {
       replace: { ...details, member_name: memberName },
     }),
-    summary: joinParts(flatten(describe?.(details, formatters))),
+    summary: joinDetails(...flatten(describe?.(details, formatters))),
     amount: formatters.formatMoney(details.amount ?? details.net_value) ?? undefined,
   };
 }

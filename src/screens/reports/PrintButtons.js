@@ -5,7 +5,7 @@ import { Button, Row } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
 import { usePrinter } from '../../hooks/usePrinter';
-import { renderSalesReport } from '../../services/print/salesReport';
+import { buildSalesReportPrintout } from '../../services/print/salesReport';
 import { useScopeName } from './useScopeName';
 
 export const PrintButtons = observer(function PrintButtons({ report, bestSellers, scope }) {
@@ -15,8 +15,8 @@ export const PrintButtons = observer(function PrintButtons({ report, bestSellers
   const { print, sharePdf, isBusy } = usePrinter();
   const scopeName = useScopeName(scope.storeId);
 
-  const buildDocument = () =>
-    renderSalesReport({
+  const buildPrintout = () =>
+    buildSalesReportPrintout({
       report,
       bestSellers,
       range: scope,
@@ -33,7 +33,7 @@ export const PrintButtons = observer(function PrintButtons({ report, bestSellers
         icon="printer-outline"
         label={t('print.action')}
         disabled={isBusy}
-        onPress={() => print(buildDocument())}
+        onPress={() => print(buildPrintout())}
       />
       <Button
         flex
@@ -41,7 +41,7 @@ export const PrintButtons = observer(function PrintButtons({ report, bestSellers
         icon="share-variant-outline"
         label={t('common:share')}
         disabled={isBusy}
-        onPress={() => sharePdf(buildDocument())}
+        onPress={() => sharePdf(buildPrintout())}
       />
     </Row>
   );

@@ -10,13 +10,11 @@ const t = i18n.getFixedT(null, 'reports');
 const renderSection = rows => html`<div class="section rule">${rows}</div>`;
 
 /** Returns the `{title, body}` of a day's or a range's report. */
-export function renderSalesReport({ report, bestSellers, range, business, store, format }) {
+export function buildSalesReportPrintout({ report, bestSellers, range, business, store, format }) {
   const { formatMoney, formatNumber } = format;
   const isOneDay = range.startDate === range.endDate;
   const title = isOneDay ? t('print.dailyTitle') : t('print.rangeTitle');
-  const subtitle = isOneDay
-    ? format.formatDate(range.startDate)
-    : `${format.formatDate(range.startDate)} – ${format.formatDate(range.endDate)}`;
+  const subtitle = format.formatDateRange(range.startDate, range.endDate);
   const renderAmount = (label, amount) => renderSummaryRow(label, formatMoney(amount));
   const renderHeading = (label, amount) =>
     renderSummaryRow(label, amount ? formatMoney(amount) : '', { isStrong: true });
