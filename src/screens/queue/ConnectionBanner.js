@@ -46,9 +46,13 @@ export const ConnectionBanner = observer(function ConnectionBanner({ hasAction =
   if (!banner) {
     return null;
   }
+  const openEntries = () =>
+    entries.length === 1 && entries[0].status === 'rejected'
+      ? navigation.navigate('QueueEntry', { clientUuid: entries[0].clientUuid })
+      : navigation.navigate('Queue');
   const action = entries.length > 0 && {
     actionLabel: t(queue.rejectedCount > 0 ? 'review' : 'view'),
-    onAction: () => navigation.navigate('Queue'),
+    onAction: openEntries,
   };
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, Screen } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { useStores } from '../../context/StoresContext';
+import { useHasRoute } from '../../hooks/useHasRoute';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getShortReference } from '../../utils/text';
 import { QueuedCustomer, isCustomerComplete } from './QueuedCustomer';
@@ -29,6 +30,9 @@ const EntryDetail = observer(function EntryDetail({ entry }) {
   const { Details, isComplete } = DETAILS_BY_KIND[entry.kind];
   const request = correctedRequest ?? entry.request;
   const canSubmit = queue.canSubmit(entry);
+  const canAdjustStock = useHasRoute('StockAdjustment');
+  const needsStockCorrection = entry.error?.code === 'insufficient_stock' && !canAdjustStock;
+  const hint = t(needsStockCorrection ? 'askForStockHint' : 'rejectedHint');
 
   return (
     <Screen
@@ -50,7 +54,7 @@ const EntryDetail = observer(function EntryDetail({ entry }) {
         <Banner
           tone="error"
           title={describeRejection(entry, catalog)}
-          message={canSubmit ? t('rejectedHint') : undefined}
+          message={canSubmit ? hint : undefined}
         />
       )}
       {!canSubmit && (

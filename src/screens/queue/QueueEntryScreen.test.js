@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildCustomer,
+  buildMember,
   buildOrderRequest,
   buildProduct,
   createTestId,
@@ -16,8 +17,9 @@ const customer = buildCustomer({ balance: '100.00' });
 const acceptRequest = ({ body }) => ({ ...body, id: createTestId() });
 
 /** Queues a request offline, has the server reject it, and then accept whatever comes next. */
-function renderRejectedEntry({ clientUuid, submit, route, rejection }) {
+function renderRejectedEntry({ clientUuid, submit, route, rejection, member }) {
   return renderScreen(QueueEntryScreen, {
+    member,
     params: { clientUuid },
     products: [product],
     customers: [customer],
@@ -32,7 +34,7 @@ function renderRejectedEntry({ clientUuid, submit, route, rejection }) {
   });
 }
 
-function renderRejectedSale() {
+function renderRejectedSale(member) {
   const request = buildOrderRequest(product, { qty: 2 });
   const details = [{ line_id: request.lines[0].id, available_qty: 1 }];
   return renderRejectedEntry({
@@ -40,6 +42,7 @@ function renderRejectedSale() {
     submit: queue => queue.submitOrder(request),
     route: 'POST /orders',
     rejection: errorResponse(409, 'insufficient_stock', details),
+    member,
   });
 }
 
@@ -47,6 +50,12 @@ test('names the line that is short', async () => {
   await renderRejectedSale();
 
   expect(screen.getByText('Fleece Hoodie, Sage S has only 1 left.')).toBeOnTheScreen();
+});
+
+test('tells a clerk who can correct the stock', async () => {
+  await renderRejectedSale(buildMember({ role: 'clerk', permissions: [] }));
+
+  expect(screen.getByText(/ask the owner to correct the stock/)).toBeOnTheScreen();
 });
 
 test('sends the sale again on request', async () => {

@@ -8,7 +8,7 @@ import { useHasRoute } from '../../hooks/useHasRoute';
 export function SingleStoreState() {
   const { t } = useTranslation('transfers');
   const navigation = useNavigation();
-  const canAddStore = useHasRoute('Stores');
+  const canAddStore = useHasRoute('StoreForm');
 
   return (
     <EmptyState
@@ -17,7 +17,7 @@ export function SingleStoreState() {
       message={t(canAddStore ? 'singleStore.message' : 'singleStore.messageForStaff')}
       actionLabel={t('singleStore.action')}
       actionIcon="plus"
-      onAction={canAddStore ? () => navigation.navigate('Stores') : undefined}
+      onAction={canAddStore ? () => navigation.navigate('StoreForm') : undefined}
     />
   );
 }

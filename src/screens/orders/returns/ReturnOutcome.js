@@ -8,6 +8,7 @@ import {
   SegmentedControl,
   Skeleton,
   SummaryRow,
+  Text,
 } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
 import { spacing } from '../../../theme';
@@ -25,8 +26,14 @@ function getFinalFigure({ preview, amountDue, isOnAccount }) {
   return { labelKey: 'outcome.refund', amount: preview.refund_amount };
 }
 
+/** Returns what stays owed on an exchange's new order because the return settles older debt. */
+function getCarriedDebt({ preview, exchange, amountDue }) {
+  return subtractAmounts(subtractAmounts(exchange.total, preview.exchange_credit), amountDue);
+}
+
 /** Returns the signed amounts that lead from the returned value to the final figure. */
-function listSteps({ preview, exchange, isExchange, amountDue }) {
+function listSteps(form) {
+  const { preview, exchange, isExchange } = form;
   const debtReduction = addAmounts(preview.owed_reduction, preview.other_debt_reduction);
   if (!isExchange) {
     return [
@@ -35,15 +42,10 @@ function listSteps({ preview, exchange, isExchange, amountDue }) {
       ['outcome.otherDebtReduction', preview.other_debt_reduction],
     ];
   }
-  // What the returned units do not pay of the new ones goes back on the balance.
-  const newDebt = subtractAmounts(
-    subtractAmounts(exchange.total, preview.exchange_credit),
-    amountDue,
-  );
   return [
     ['outcome.writeOffReduction', preview.write_off_reduction],
     ['outcome.newItems', exchange.total],
-    ['outcome.balanceReduction', subtractAmounts(debtReduction, newDebt)],
+    ['outcome.balanceReduction', subtractAmounts(debtReduction, getCarriedDebt(form))],
   ];
 }
 
@@ -91,6 +93,7 @@ export function ReturnOutcome({ form, hasCustomer }) {
 
   const { labelKey, amount } = getFinalFigure(form);
   const steps = listSteps(form).filter(([, stepAmount]) => isPositiveAmount(stepAmount));
+  const carriedDebt = getCarriedDebt(form);
   // The steps are taken off the value for a refund, and the value off the steps for a payment.
   const isPayment = isPositiveAmount(form.amountDue);
   const formatSigned = (value, isDeducted) => formatMoney(isDeducted ? negateAmount(value) : value);
@@ -109,6 +112,11 @@ export function ReturnOutcome({ form, hasCustomer }) {
           testID="return-figure"
         />
       </Column>
+      {isPositiveAmount(carriedDebt) ? (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('exchange.carriedDebt', { amount: formatMoney(carriedDebt) })}
+        </Text>
+      ) : null}
       {preview.is_permitted ? (
         <SettlementFields form={form} hasCustomer={hasCustomer} />
       ) : (
