@@ -7,6 +7,7 @@ import {
   negateAmount,
   subtractAmounts,
   sumAmounts,
+  ZERO_AMOUNT,
 } from '../../utils/money';
 import { getOrderLabel, groupOrderLines } from '../../utils/orderLines';
 import { html } from './html';
@@ -94,15 +95,17 @@ function renderPayments(order, { formatMoney }) {
  * The balances around the sale are printed only while they still explain what the order owes.
  * Once the customer's balance has moved on, the current one is what the box shows.
  */
-function renderBalances(order, { format, balanceSyncedAt }) {
-  const { previous_balance: previousBalance, new_balance: newBalance } = order;
+function renderBalances(order, { format, balanceSyncedAt, debtPaid = ZERO_AMOUNT }) {
+  const { previous_balance: previousBalance } = order;
+  const newBalance = subtractAmounts(order.new_balance, debtPaid);
   const isAsSold =
-    compareAmounts(subtractAmounts(newBalance, previousBalance), order.amount_owed) === 0;
+    compareAmounts(subtractAmounts(order.new_balance, previousBalance), order.amount_owed) === 0;
   const isCurrent = isAsSold && compareAmounts(newBalance, order.customer_balance) === 0;
   const renderRow = (key, amount) => renderSummaryRow(t(key), format.formatMoney(amount));
 
   return html`<hr class="rule" />
     ${isAsSold && renderRow('receipt.previousBalance', previousBalance)}
+    ${isPositiveAmount(debtPaid) && renderRow('sell:payment.debtPaid', negateAmount(debtPaid))}
     ${isAsSold && !isCurrent && renderRow('receipt.newBalance', newBalance)}
     <div class="boxed">
       ${renderRow(
@@ -150,7 +153,8 @@ function renderHeading(order, title, { business, store, paperSize }) {
 
 /**
  * Returns an order's receipt for `usePrinter`. `options` is `{business, store, format, paperSize,
- * getProduct, balanceSyncedAt}`; the last is set when the balance is the device's own copy.
+ * getProduct, balanceSyncedAt, debtPaid}`. `balanceSyncedAt` is set when the balance is the device's
+ * own copy, and `debtPaid` when money went towards old debt at checkout.
  */
 export function buildReceipt(order, options) {
   const { store, format, paperSize, getProduct } = options;

@@ -5,16 +5,18 @@ import { buildReceipt } from './receipt';
 
 const product = buildProduct({ colors: ['Sage'], sizes: ['S', 'M', 'L', 'XL', '2XL'] });
 
-const renderReceipt = overrides =>
+const renderReceipt = (overrides, options) =>
   buildReceipt(buildOrder(product, overrides), {
     business: buildBusiness(),
     store: buildStore(),
     format: createFormat(),
     paperSize: '80mm',
     getProduct: () => product,
+    ...options,
   }).body.toString();
 
-const readReceiptText = overrides => renderReceipt(overrides).replace(/(<[^>]+>|\s)+/g, ' ');
+const readReceiptText = (overrides, options) =>
+  renderReceipt(overrides, options).replace(/(<[^>]+>|\s)+/g, ' ');
 
 test("prints sizes in the product's order, whatever the order of the lines", () => {
   const lines = product.variants.map(variant => buildOrderLine(product, variant)).reverse();
@@ -31,6 +33,19 @@ test('prints the previous and the new balance', () => {
 test('adds the current balance to a reprint once it has moved on', () => {
   expect(readReceiptText({ customer_balance: '500.00' })).toContain(
     'New balance $1,080.00 Balance now $500.00',
+  );
+});
+
+test('prints what was paid towards old debt at checkout', () => {
+  const order = {
+    paid: '80.00',
+    amount_owed: '0.00',
+    new_balance: '1000.00',
+    customer_balance: '940.00',
+  };
+
+  expect(readReceiptText(order, { debtPaid: '60.00' })).toContain(
+    'Previous balance $1,000.00 Paid towards old debt −$60.00 New balance $940.00',
   );
 });
 

@@ -29,12 +29,19 @@ import { VoidOrderDialog } from './VoidOrderDialog';
 // The totals are the last row of the card that holds the products.
 const TOTALS_ROW = { id: 'totals' };
 
-const LoadedOrder = observer(function LoadedOrder({ order, entry, query, isNewSale, changeDue }) {
+const LoadedOrder = observer(function LoadedOrder({
+  order,
+  entry,
+  query,
+  isNewSale,
+  changeDue,
+  debtPaid,
+}) {
   const { t } = useTranslation('orders');
   const { formatRelativeDateTime } = useFormat();
   const { catalog } = useStores();
   const actions = useOrderActions(order);
-  const receipt = useReceipt(order, { isFromServer: Boolean(query.data) });
+  const receipt = useReceipt(order, { isFromServer: Boolean(query.data), debtPaid });
 
   return (
     <Screen
@@ -59,7 +66,13 @@ const LoadedOrder = observer(function LoadedOrder({ order, entry, query, isNewSa
         }
         header={
           <>
-            <OrderNotice order={order} entry={entry} isNewSale={isNewSale} changeDue={changeDue} />
+            <OrderNotice
+              order={order}
+              entry={entry}
+              isNewSale={isNewSale}
+              changeDue={changeDue}
+              debtPaid={debtPaid}
+            />
             <OrderSummaryCard order={order} entry={entry} />
           </>
         }

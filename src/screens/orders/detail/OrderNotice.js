@@ -30,8 +30,15 @@ function ChangeDue({ amount }) {
 }
 
 /** What just happened to the order, and whether it has reached the server. */
-export function OrderNotice({ order, entry, isNewSale, changeDue = ZERO_AMOUNT }) {
+export function OrderNotice({
+  order,
+  entry,
+  isNewSale,
+  changeDue = ZERO_AMOUNT,
+  debtPaid = ZERO_AMOUNT,
+}) {
   const { t } = useTranslation('orders');
+  const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const isJustSaved = isNewSale && !order.void && order.returns.length === 0;
   const hasChangeDue = isJustSaved && isPositiveAmount(changeDue);
@@ -52,6 +59,9 @@ export function OrderNotice({ order, entry, isNewSale, changeDue = ZERO_AMOUNT }
       {entry ? <Banner icon="cloud-upload-outline" message={t('notice.waiting')} /> : null}
       {isJustSaved && !hasChangeDue && !entry ? (
         <Banner tone="success" title={t('notice.saved')} />
+      ) : null}
+      {isJustSaved && isPositiveAmount(debtPaid) ? (
+        <Banner tone="success" message={t('notice.debtPaid', { amount: formatMoney(debtPaid) })} />
       ) : null}
     </>
   );

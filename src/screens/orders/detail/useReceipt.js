@@ -4,7 +4,7 @@ import { usePrinter } from '../../../hooks/usePrinter';
 import { buildReceipt } from '../../../services/print/receipt';
 
 /** Prints or shares `order`. `isFromServer` is false for a queued sale or the device's copy. */
-export function useReceipt(order, { isFromServer }) {
+export function useReceipt(order, { isFromServer, debtPaid }) {
   const { catalog, connection, customers, session, settings } = useStores();
   const format = useFormat();
   const { print, sharePdf, isBusy } = usePrinter();
@@ -25,6 +25,7 @@ export function useReceipt(order, { isFromServer }) {
         format,
         paperSize: settings.paperSize,
         getProduct: catalog.getProduct,
+        debtPaid,
         balanceSyncedAt: isBalanceLive ? null : customers.syncedAt,
       },
     );
