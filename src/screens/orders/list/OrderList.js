@@ -25,13 +25,16 @@ import { getDefaultDateRange, hasCriteria, isOnlyDate } from './orderFilter';
 import { OrderFilters } from './OrderFilters';
 import { useOrderList } from './useOrderList';
 
-function NoOrders({ filter }) {
+const NoOrders = observer(function NoOrders({ filter }) {
   const { t } = useTranslation('orders');
   const { getToday } = useFormat();
+  const { session } = useStores();
   const openTab = useOpenTab();
 
   if (hasCriteria(filter) || !isOnlyDate(filter, getToday())) {
-    return <EmptyState icon="magnify" title={t('list.noMatch')} message={t('list.noMatchHint')} />;
+    const hintKey = session.stores.length > 1 ? 'list.noMatchInStoreHint' : 'list.noMatchHint';
+    const message = t(hintKey, { store: session.store.name });
+    return <EmptyState icon="magnify" title={t('list.noMatch')} message={message} />;
   }
   return (
     <EmptyState
@@ -43,7 +46,7 @@ function NoOrders({ filter }) {
       onAction={() => openTab('Sell')}
     />
   );
-}
+});
 
 const OrderSections = observer(function OrderSections({ filter, selectedId, onSelect }) {
   const { t } = useTranslation('orders');
