@@ -20,7 +20,7 @@ func TestEveryLayoutGivesTheSameProduct(t *testing.T) {
 		"packed without names":   "code,variant,qty\n007,Red / S,5\n007,M / Red,3\n007,Blue / M,2\n",
 		"sizes as columns":       "Style,Colour,S,M,Qty\n007,Red,5,3,8\n007,Blue,,2,2\nTotal,,5,5,10\n",
 		"merged cells":           "code,color,size,qty\n007,Red,S,5\n,,M,3\n,Blue,M,2\n",
-		"saved by a spreadsheet": "\ufeffStock list;;;\r\n\r\nCODE;Color ;SIZE;QTY\r\n'007;Red;S;5,00\r\n;;;\r\n007;red ;M;3\r\n007;Blue;m;2\r\n",
+		"saved by a spreadsheet": "\ufeffStock list;;;\r\n\r\nCODE;Color ;SIZE;QTY\r\n'007;Red;S;5,00\r\n;;;\r\n007;red ;M;3\r\n007;Blue;m;2\r\nPrinted by Ana\r\n",
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

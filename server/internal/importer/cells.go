@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"hash/crc32"
+	"regexp"
 	"unicode/utf8"
 
 	"github.com/samber/lo"
@@ -22,7 +23,8 @@ var (
 		api.ImportFieldRetailPrice, api.ImportFieldWholesalePrice, api.ImportFieldCost,
 		api.ImportFieldOpeningBalance, api.ImportFieldCreditLimit,
 	}
-	quantityFields = []api.ImportField{api.ImportFieldQuantity, api.ImportFieldSizeQuantity, api.ImportFieldReorderPoint}
+	quantityFields      = []api.ImportField{api.ImportFieldQuantity, api.ImportFieldSizeQuantity, api.ImportFieldReorderPoint}
+	storedNumberPattern = regexp.MustCompile(`^-?\d+\.\d+$`)
 	// People put these in a number column where there is no value.
 	blankMarks = []string{"", "-", "–", "—", "/"}
 )
@@ -52,30 +54,35 @@ func (t *table) listCells(row spreadsheet.Row, field api.ImportField) []cell {
 }
 
 // detectNotations decides for each number column how 1.500 is meant: by the column's other values,
-// else by the currency having no decimals, else by the rest of a CSV file. A workbook's number
-// cells always have a point, so they say nothing about text typed in other columns.
+// else by the currency having no decimals, else by the rest of the file. A workbook's number cells
+// always have a point, so they say nothing about text typed in other columns.
 func (t *table) detectNotations(isCSV bool) map[int]spreadsheet.Notation {
 	notationsByIndex := map[int][]spreadsheet.Notation{}
+	var fileNotations []spreadsheet.Notation
 	for _, field := range lo.Union(amountFields, quantityFields) {
 		for _, index := range t.indexesByField[field] {
-			notationsByIndex[index] = lo.Compact(lo.UniqMap(t.rows, func(row spreadsheet.Row, _ int) spreadsheet.Notation {
-				return spreadsheet.DetectNotation(row.GetCell(index))
-			}))
+			values := lo.UniqMap(t.rows, func(row spreadsheet.Row, _ int) string { return row.GetCell(index) })
+			notationsByIndex[index] = listNotations(values)
+			typedValues := lo.Filter(values, func(value string, _ int) bool { return isCSV || !storedNumberPattern.MatchString(value) })
+			fileNotations = lo.Union(fileNotations, listNotations(typedValues))
 		}
 	}
-	fileNotations := lo.Union(lo.Values(notationsByIndex)...)
 	return lo.MapValues(notationsByIndex, func(columnNotations []spreadsheet.Notation, index int) spreadsheet.Notation {
 		switch {
 		case len(columnNotations) == 1:
 			return columnNotations[0]
 		case len(columnNotations) == 0 && t.currency.DecimalCount == 0 && lo.Contains(amountFields, t.layout.Columns[index].Field):
 			return spreadsheet.NotationWhole
-		case len(fileNotations) == 1 && isCSV:
+		case len(fileNotations) == 1:
 			return fileNotations[0]
 		default:
 			return spreadsheet.NotationUnknown
 		}
 	})
+}
+
+func listNotations(values []string) []spreadsheet.Notation {
+	return lo.Compact(lo.UniqMap(values, func(value string, _ int) spreadsheet.Notation { return spreadsheet.DetectNotation(value) }))
 }
 
 // addError lists a problem that leaves the rest of the row to be imported.

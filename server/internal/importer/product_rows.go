@@ -56,6 +56,10 @@ func groupStyles(t *table) []*style {
 			continue
 		}
 		key := text.FoldCase(codeCell.text)
+		if stylesByKey[key] == nil && isCaption(t, row) {
+			t.rowErrors.skipRow(row.Number, api.RowErrorCodeSummaryRow, codeCell.text)
+			continue
+		}
 		if stylesByKey[key] == nil {
 			stylesByKey[key] = &style{code: codeCell.readKey(maxCodeLength)}
 			styles = append(styles, stylesByKey[key])
@@ -65,6 +69,11 @@ func groupStyles(t *table) []*style {
 		previous.rows = append(previous.rows, styleRow{row, listVariants(t, row, readPair(t, row, firstRow))})
 	}
 	return styles
+}
+
+// isCaption reports whether row is one lone cell, such as a footer, in a table of several columns.
+func isCaption(t *table, row spreadsheet.Row) bool {
+	return len(t.layout.Columns) > 2 && len(lo.Compact(row.Cells)) == 1
 }
 
 // getCodeCell prefers the parent's code. In a file without a code column, the name is the code.

@@ -102,9 +102,11 @@ func HasText(cells []string) bool {
 	return slices.ContainsFunc(cells, func(cell string) bool { return cell != "" })
 }
 
-// cleanCell also removes U+0000, which PostgreSQL cannot store.
+// PostgreSQL cannot store U+0000, and a no-break space would make two equal-looking names differ.
+var characterReplacer = strings.NewReplacer("\x00", "", "\u00a0", " ")
+
 func cleanCell(cell string) string {
-	return text.Normalize(strings.TrimFunc(strings.ReplaceAll(cell, "\x00", ""), func(character rune) bool {
+	return text.Normalize(strings.TrimFunc(characterReplacer.Replace(cell), func(character rune) bool {
 		return unicode.IsSpace(character) || unicode.In(character, unicode.Cc, unicode.Cf)
 	}))
 }

@@ -132,6 +132,19 @@ export const ACTIONS = {
       details.extra_qty > 0 && t('detail.extra', { pieces: formatPieces(details.extra_qty) }),
     ],
   },
+  products_imported: {
+    icon: 'tray-arrow-down',
+    hasNoDocument: true,
+    describe: (details, { t, formatPieces }) => [
+      t('common:styleCount', { count: details.product_count }),
+      formatPieces(details.unit_count),
+    ],
+  },
+  customers_imported: {
+    icon: 'tray-arrow-down',
+    hasNoDocument: true,
+    describe: (details, { t }) => [t('detail.customerCount', { count: details.customer_count })],
+  },
   request_rejected: {
     icon: 'cloud-alert-outline',
     tone: 'error',
