@@ -56,6 +56,7 @@ test('money above the total goes to old debt as a separate payment', async ({ ap
   await app.getByText('Put $120.00 towards old debt').click();
   await saveOrder(app);
 
+  await expect(app.getByText('Order saved, plus $120.00 towards old debt')).toBeVisible();
   expect(await getLatestOrder(shop)).toMatchObject({ paid: '50.00' });
   await expect
     .poll(() => shop.api.get(`/customers/${customer.id}`))

@@ -12,10 +12,12 @@ export const CatalogPlaceholder = observer(function CatalogPlaceholder({ onAddPr
   const { isLoaded, error } = stores.catalog;
 
   if (isLoaded) {
+    const canAddProducts = stores.session.hasPermission('edit_products');
+    const hintKey = canAddProducts ? 'empty.addInProductsTab' : 'empty.messageForClerk';
     return (
       <EmptyState
         title={t('empty.title')}
-        message={t(onAddProduct ? 'empty.message' : 'empty.messageForClerk')}
+        message={t(onAddProduct ? 'empty.message' : hintKey)}
         actionLabel={t('addStyle')}
         actionIcon="plus"
         onAction={onAddProduct}

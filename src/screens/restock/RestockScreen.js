@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../components';
 import { useStores } from '../../context/StoresContext';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRestockSuggestions } from '../../queries/restock';
 import { joinDetails } from '../../utils/text';
 import { RestockTable } from './RestockTable';
@@ -55,6 +56,7 @@ const RestockRow = observer(function RestockRow({ suggestion, isChecked, onToggl
 export const RestockScreen = observer(function RestockScreen({ navigation }) {
   const { t } = useTranslation('restock');
   const { store } = useStores().session;
+  const openTab = useOpenTab();
   const query = useRestockSuggestions(store.id);
   const [checkedIds, setCheckedIds] = useState([]);
   const orderable = query.items.filter(suggestion => getSuggestedQty(suggestion) > 0);
@@ -109,6 +111,8 @@ export const RestockScreen = observer(function RestockScreen({ navigation }) {
             icon="check-circle-outline"
             title={t('emptyTitle')}
             message={t('emptyMessage')}
+            actionLabel={t('openProducts')}
+            onAction={() => openTab('Products')}
           />
         }
       >

@@ -42,6 +42,7 @@ export function OrderNotice({
   const navigation = useNavigation();
   const isJustSaved = isNewSale && !order.void && order.returns.length === 0;
   const hasChangeDue = isJustSaved && isPositiveAmount(changeDue);
+  const hasDebtPayment = isJustSaved && isPositiveAmount(debtPaid);
 
   if (entry?.error) {
     return (
@@ -57,11 +58,11 @@ export function OrderNotice({
     <>
       {hasChangeDue ? <ChangeDue amount={changeDue} /> : null}
       {entry ? <Banner icon="cloud-upload-outline" message={t('notice.waiting')} /> : null}
-      {isJustSaved && !hasChangeDue && !entry ? (
+      {isJustSaved && !hasChangeDue && !hasDebtPayment && !entry ? (
         <Banner tone="success" title={t('notice.saved')} />
       ) : null}
-      {isJustSaved && isPositiveAmount(debtPaid) ? (
-        <Banner tone="success" message={t('notice.debtPaid', { amount: formatMoney(debtPaid) })} />
+      {hasDebtPayment ? (
+        <Banner tone="success" title={t('notice.debtPaid', { amount: formatMoney(debtPaid) })} />
       ) : null}
     </>
   );
