@@ -87,7 +87,7 @@ func TestColumnMappingNamesColumnsThatAreNotRecognized(t *testing.T) {
 
 	layout := importProducts(shop, content, asDryRun).Layout
 	assert.False(t, layout.IsComplete)
-	assert.Equal(t, api.ImportColumn{Index: 1, Header: "Bestand", Field: api.ImportFieldIgnored, SampleValues: []string{"4"}}, layout.Columns[1])
+	assert.Equal(t, api.ImportColumn{Index: 1, Header: "Bestand", Field: api.ImportFieldIgnored, Samples: []string{"4"}}, layout.Columns[1])
 	requireRefusedField(t, uploadProducts(shop, shop.Client, content), "column_mapping")
 
 	importProducts(shop, content, map[string]string{"column_mapping": `{"0": "code", "Bestand": "quantity"}`})

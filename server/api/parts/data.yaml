@@ -140,12 +140,12 @@ components:
         - note
     ImportColumn:
       type: object
-      required: [index, header, field, sample_values, is_forbidden]
+      required: [index, header, field, samples, is_forbidden]
       properties:
         index: { type: integer }
         header: { type: string }
         field: { $ref: '#/components/schemas/ImportField' }
-        sample_values: { type: array, items: { type: string } }
+        samples: { type: array, items: { type: string } }
         is_forbidden:
           description: >-
             The member may not set this field. A preview leaves the column out, and an import gives

@@ -106,18 +106,18 @@ func countColumns(sheet spreadsheet.Sheet, header spreadsheet.Row, rows []spread
 
 func describeColumns(actor authz.Actor, headers []string, fields []api.ImportField, rows []spreadsheet.Row) []api.ImportColumn {
 	return lo.Map(headers, func(header string, index int) api.ImportColumn {
-		column := api.ImportColumn{Index: index, Header: truncateText(header, maxQuotedLength), Field: fields[index], SampleValues: []string{}}
+		column := api.ImportColumn{Index: index, Header: truncateText(header, maxQuotedLength), Field: fields[index], Samples: []string{}}
 		for _, row := range rows {
 			value := truncateText(row.GetCell(index), maxQuotedLength)
-			if value != "" && !slices.Contains(column.SampleValues, value) {
-				column.SampleValues = append(column.SampleValues, value)
+			if value != "" && !slices.Contains(column.Samples, value) {
+				column.Samples = append(column.Samples, value)
 			}
-			if len(column.SampleValues) == sampleValueCount {
+			if len(column.Samples) == sampleValueCount {
 				break
 			}
 		}
-		if len(column.SampleValues) > 0 && !canSetField(actor, column.Field) {
-			column.IsForbidden, column.SampleValues = true, []string{}
+		if len(column.Samples) > 0 && !canSetField(actor, column.Field) {
+			column.IsForbidden, column.Samples = true, []string{}
 		}
 		return column
 	})

@@ -46,7 +46,7 @@ export function ImportColumns({ kind, layout, disabled, onFieldChange }) {
       subtitle={
         column.is_forbidden
           ? t('columns.forbidden')
-          : column.sample_values.join(' · ') || t('columns.empty')
+          : column.samples.join(' · ') || t('columns.empty')
       }
       trailing={
         isImported(column) ? (

@@ -9,7 +9,7 @@ const buildColumn = (index, field, overrides) => ({
   index,
   header: `Header ${index}`,
   field,
-  sample_values: ['007'],
+  samples: ['007'],
   is_forbidden: false,
   ...overrides,
 });
