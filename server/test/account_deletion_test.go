@@ -75,3 +75,26 @@ func TestBusinessWithEveryKindOfRecordIsDeleted(t *testing.T) {
 	assert.Nil(t, apitest.Decode[api.Profile](clerk.Get("/me")).Business)
 	assert.Zero(t, countStoredPhotos(shop.Shop))
 }
+
+func TestBusinessDeletionAndSalesDoNotDeadlock(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	variantID, clerk := createStockedVariant(shop, 200), addClerk(shop)
+	sellUntilRefused := func() *apitest.Response {
+		for {
+			if response := clerk.Post("/orders", buildSaleRequest(shop, variantID, 1, "50")); response.Status != http.StatusCreated {
+				return response
+			}
+		}
+	}
+
+	responses := apitest.SendConcurrently(5, func(index int) *apitest.Response {
+		if index > 0 {
+			return sellUntilRefused()
+		}
+		return deleteAccount(shop.Client, true)
+	})
+
+	responses[0].RequireStatus(http.StatusNoContent)
+	assert.NotContains(t, apitest.CountStatuses(responses), http.StatusInternalServerError)
+}

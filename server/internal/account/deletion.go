@@ -15,6 +15,9 @@ import (
 // businessDeletions are ordered so that documents and ledger rows go before the customers,
 // variants and members that they refer to without a cascade.
 var businessDeletions = []string{
+	// A sale starts with a foreign key check on this row, so the lock waits for the sales in progress
+	// and holds back new ones. Otherwise the cascades would deadlock with them.
+	"SELECT FROM businesses WHERE id = @business_id FOR UPDATE",
 	"DELETE FROM stores WHERE business_id = @business_id",
 	"DELETE FROM customers WHERE business_id = @business_id",
 	"DELETE FROM audit_entries WHERE business_id = @business_id",
