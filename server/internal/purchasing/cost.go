@@ -14,7 +14,6 @@ import (
 	"sizerun.app/server/internal/ledger"
 	"sizerun.app/server/internal/model"
 	"sizerun.app/server/internal/money"
-	"sizerun.app/server/internal/productrule"
 )
 
 // ListProductCosts returns the cost of each product that request names.
@@ -102,10 +101,11 @@ func updateProductCosts(tx *gorm.DB, actor authz.Actor, purchaseNumber string, m
 		return fmt.Errorf("update product costs: %w", err)
 	}
 	return ledger.RecordAuditEntries(tx, actor, lo.Map(offers, func(offer api.CostOffer, _ int) ledger.AuditEntry {
-		return ledger.AuditEntry{
-			Action: productrule.AuditActionCostChanged, RefType: api.DocumentTypeProduct, RefID: offer.ProductID,
-			Details:     map[string]any{"product_code": offer.ProductCode, "product_name": offer.ProductName, "purchase_number": purchaseNumber},
-			CostDetails: map[string]any{"old_cost": offer.CurrentCost, "new_cost": offer.AverageCost},
-		}
+		oldProduct := model.Product{ID: offer.ProductID, Code: offer.ProductCode, Name: offer.ProductName, Cost: offer.CurrentCost}
+		product := oldProduct
+		product.Cost = offer.AverageCost
+		entry := ledger.BuildCostChangeEntry(oldProduct, product)
+		entry.Details["purchase_number"] = purchaseNumber
+		return entry
 	})...)
 }
