@@ -81,9 +81,9 @@ func selectListedProducts(db *gorm.DB, actor authz.Actor, params api.ListProduct
 	if err != nil {
 		return nil, err
 	}
-	storeIDs := database.UUIDArray(lo.Map(stores, func(store authz.Store, _ int) uuid.UUID { return store.ID }))
+	storeIDs := authz.ListStoreIDs(stores)
 	startTimes := pq.StringArray(lo.Map(stores, func(store authz.Store, _ int) string {
-		return getRecentSalesStart(actor, store).Format(time.RFC3339)
+		return store.GetRecentStart(actor.RequestTime, recentSalesDayCount).Format(time.RFC3339)
 	}))
 	stockQty, unitsSold, joins := stockQtySubquery, unitsSoldSubquery, ""
 	if lo.FromPtr(params.Sort) == api.ProductSortStock || lo.FromPtr(params.LowStock) {
@@ -122,11 +122,6 @@ func ListProductSales(db *gorm.DB, actor authz.Actor, storeID uuid.UUID) (api.Pr
 	items := []api.ProductSales{}
 	err = db.Raw(`SELECT product_id, sum(qty) AS units_sold FROM order_lines
 		WHERE store_id = ? AND occurred_at >= ? AND NOT voided GROUP BY product_id`,
-		storeID, getRecentSalesStart(actor, store)).Scan(&items).Error
+		storeID, store.GetRecentStart(actor.RequestTime, recentSalesDayCount)).Scan(&items).Error
 	return api.ProductSalesList{Items: items}, err
-}
-
-// getRecentSalesStart returns the start of the recentSalesDayCount days that end with today.
-func getRecentSalesStart(actor authz.Actor, store authz.Store) time.Time {
-	return store.GetDayStart(store.GetDate(actor.RequestTime).AddDate(0, 0, 1-recentSalesDayCount))
 }

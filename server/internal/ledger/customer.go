@@ -63,6 +63,5 @@ func RecordCustomerEntries(
 // LockCustomer locks and returns a customer of the business. The lock also guards that customer's
 // orders and payments, so take it before theirs.
 func LockCustomer(tx *gorm.DB, actor authz.Actor, customerID uuid.UUID) (model.Customer, error) {
-	query := tx.Clauses(database.ForUpdate).Where("id = ? AND business_id = ?", customerID, actor.BusinessID)
-	return database.TakeRow[model.Customer](query, "customer", customerID)
+	return database.TakeBusinessRow[model.Customer](tx.Clauses(database.ForUpdate), actor.BusinessID, "customer", customerID)
 }

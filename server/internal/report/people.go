@@ -11,7 +11,7 @@ import (
 	"sizerun.app/server/internal/database"
 )
 
-var customerSalesOrder = database.Keyset[api.CustomerSales]{
+var customerSalesKeyset = database.Keyset[api.CustomerSales]{
 	// The nil UUID stands for walk-in orders.
 	Columns:      []string{"net_sales", "coalesce(customer_id, '00000000-0000-0000-0000-000000000000')"},
 	IsDescending: true,
@@ -32,7 +32,7 @@ func ListCustomerSales(db *gorm.DB, actor authz.Actor, params api.ListCustomerSa
 		FROM (?) AS order_totals GROUP BY customer_id`, orderTotals)
 	query := db.Table("(?) AS totals", customerTotals).Select("totals.*, customers.name").
 		Joins("LEFT JOIN customers ON customers.id = customer_id")
-	items, nextCursor, err := database.ListPage(query, customerSalesOrder, params.Limit, params.Cursor)
+	items, nextCursor, err := database.ListPage(query, customerSalesKeyset, params.Limit, params.Cursor)
 	return api.CustomerSalesList{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -52,7 +52,7 @@ const clerkSalesSQL = `
 		SELECT voided_by AS member_id, count(*) AS void_count, sum(total) AS voids_amount
 		FROM sales_orders WHERE status = 'voided' AND ? GROUP BY 1
 	)
-	SELECT member_id, coalesce(nullif(users.name, ''), users.login_identifier, '') AS name,
+	SELECT member_id, ` + database.UserNameSQL + ` AS name,
 		coalesce(order_count, 0) AS order_count, coalesce(sales_amount, 0) AS sales_amount,
 		coalesce(price_cuts_amount, 0) AS price_cuts_amount, coalesce(discounts_amount, 0) AS discounts_amount,
 		coalesce(returns_amount, 0) AS returns_amount, coalesce(refunds_amount, 0) AS refunds_amount,

@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"sizerun.app/server/internal/authz"
-	"sizerun.app/server/internal/database"
 )
 
 // period is a range of calendar dates, both included, in the time zone of each of its stores.
@@ -36,7 +35,7 @@ func (p period) buildCondition(table, timeColumn string) clause.Expression {
 	for _, stores := range lo.PartitionBy(p.stores, func(store authz.Store) string { return store.Location.String() }) {
 		column := clause.Column{Table: table, Name: timeColumn}
 		condition = gorm.Expr("(? OR ? = ANY(?) AND ? >= ? AND ? < ?)", condition,
-			clause.Column{Table: table, Name: "store_id"}, getStoreIDs(stores),
+			clause.Column{Table: table, Name: "store_id"}, authz.ListStoreIDs(stores),
 			column, stores[0].GetDayStart(p.startDate), column, stores[0].GetDayEnd(p.endDate))
 	}
 	return condition
@@ -45,8 +44,4 @@ func (p period) buildCondition(table, timeColumn string) clause.Expression {
 // selectLines starts a query on the period's sold and returned lines. A voided order has none.
 func (p period) selectLines(db *gorm.DB) *gorm.DB {
 	return db.Table("order_lines").Where("NOT voided AND ?", p.buildCondition("order_lines", "occurred_at"))
-}
-
-func getStoreIDs(stores []authz.Store) database.UUIDArray {
-	return lo.Map(stores, func(store authz.Store, _ int) uuid.UUID { return store.ID })
 }

@@ -13,7 +13,7 @@ import (
 	"sizerun.app/server/internal/model"
 )
 
-var bestSellerOrder = database.Keyset[api.BestSeller]{
+var bestSellerKeyset = database.Keyset[api.BestSeller]{
 	Columns:      []string{"units_sold", "revenue", "product_id"},
 	IsDescending: true,
 	GetKey:       func(item api.BestSeller) []any { return []any{item.UnitsSold, item.Revenue, item.ProductID} },
@@ -27,7 +27,7 @@ func ListBestSellers(db *gorm.DB, actor authz.Actor, params api.ListBestSellersP
 	}
 	totals := period.selectLines(db).Select("product_id, sum(qty) AS units_sold, sum(amount) AS revenue").
 		Group("product_id").Having("sum(qty) > 0")
-	items, nextCursor, err := database.ListPage(db.Table("(?) AS totals", totals).Select("*"), bestSellerOrder, params.Limit, params.Cursor)
+	items, nextCursor, err := database.ListPage(db.Table("(?) AS totals", totals).Select("*"), bestSellerKeyset, params.Limit, params.Cursor)
 	if err != nil {
 		return api.BestSellerList{}, err
 	}
@@ -50,8 +50,7 @@ func GetVariantSales(db *gorm.DB, actor authz.Actor, params api.GetVariantSalesP
 	if err != nil {
 		return api.VariantSalesReport{}, err
 	}
-	productQuery := db.Select("id").Where("id = ? AND business_id = ?", params.Product, actor.BusinessID)
-	if _, err := database.TakeRow[model.Product](productQuery, "product", params.Product); err != nil {
+	if _, err := database.TakeBusinessRow[model.Product](db.Select("id"), actor.BusinessID, "product", params.Product); err != nil {
 		return api.VariantSalesReport{}, err
 	}
 	variants := []api.VariantSales{}

@@ -30,13 +30,13 @@ const stockValueSQL = `
 // GetStockValue returns positive stock and its value at cost. Stock in transit is in no store, so
 // it counts in the totals only for the whole business.
 func GetStockValue(db *gorm.DB, actor authz.Actor, params api.GetStockValueParams) (api.StockValueReport, error) {
-	stores, err := actor.GetStores(params.Store)
+	storeIDs, err := actor.GetStoreIDs(params.Store)
 	if err != nil {
 		return api.StockValueReport{}, err
 	}
 	var report api.StockValueReport
 	var value, inTransitValue money.Amount
-	err = db.Raw(stockValueSQL, map[string]any{"stores": getStoreIDs(stores), "business": actor.BusinessID}).Row().
+	err = db.Raw(stockValueSQL, map[string]any{"stores": storeIDs, "business": actor.BusinessID}).Row().
 		Scan(&report.UnitCount, &value, &report.NegativeVariantCount, &report.InTransitUnitCount, &inTransitValue,
 			(*database.UUIDArray)(&report.MostStockedProductIDs))
 	if err != nil {
@@ -50,25 +50,25 @@ func GetStockValue(db *gorm.DB, actor authz.Actor, params api.GetStockValueParam
 	return report, nil
 }
 
-var negativeStockOrder = database.Keyset[api.NegativeStock]{
+var negativeStockKeyset = database.Keyset[api.NegativeStock]{
 	Columns: []string{"qty", "variant_id", "store_id"},
 	GetKey:  func(item api.NegativeStock) []any { return []any{item.Qty, item.VariantID, item.StoreID} },
 }
 
 // ListNegativeStock lists the levels below zero, which the stock value leaves out.
 func ListNegativeStock(db *gorm.DB, actor authz.Actor, params api.ListNegativeStockParams) (api.NegativeStockList, error) {
-	stores, err := actor.GetStores(params.Store)
+	storeIDs, err := actor.GetStoreIDs(params.Store)
 	if err != nil {
 		return api.NegativeStockList{}, err
 	}
 	query := db.Table("stock_levels").Select("store_id, products.id AS product_id, variant_id, code, name, color, size, qty").
 		Joins("JOIN variants ON variants.id = variant_id JOIN products ON products.id = variants.product_id").
-		Where("store_id = ANY(?) AND qty < 0", getStoreIDs(stores))
-	items, nextCursor, err := database.ListPage(query, negativeStockOrder, params.Limit, params.Cursor)
+		Where("store_id = ANY(?) AND qty < 0", storeIDs)
+	items, nextCursor, err := database.ListPage(query, negativeStockKeyset, params.Limit, params.Cursor)
 	return api.NegativeStockList{Items: items, NextCursor: nextCursor}, err
 }
 
-var slowStockOrder = database.Keyset[api.SlowStock]{
+var slowStockKeyset = database.Keyset[api.SlowStock]{
 	Columns:      []string{"qty", "product_id"},
 	IsDescending: true,
 	GetKey:       func(item api.SlowStock) []any { return []any{item.Qty, item.ProductID} },
@@ -76,11 +76,10 @@ var slowStockOrder = database.Keyset[api.SlowStock]{
 
 // ListSlowStock lists the products that are in stock and had no sale in the last DayCount days.
 func ListSlowStock(db *gorm.DB, actor authz.Actor, params api.ListSlowStockParams) (api.SlowStockList, error) {
-	stores, err := actor.GetStores(params.Store)
+	storeIDs, err := actor.GetStoreIDs(params.Store)
 	if err != nil {
 		return api.SlowStockList{}, err
 	}
-	storeIDs := getStoreIDs(stores)
 	stock := db.Table("stock_levels").Select("product_id, sum(qty) AS qty").
 		Where("store_id = ANY(?) AND qty > 0", storeIDs).Group("product_id")
 	selectSales := func(columns string) *gorm.DB {
@@ -92,7 +91,7 @@ func ListSlowStock(db *gorm.DB, actor authz.Actor, params api.ListSlowStockParam
 		Joins("JOIN products ON products.id = product_id AND business_id = ?", actor.BusinessID).
 		Where("NOT EXISTS (?)", selectSales("1").Where("occurred_at >= ?", actor.RequestTime.AddDate(0, 0, -params.DayCount)))
 
-	items, nextCursor, err := database.ListPage(query, slowStockOrder, params.Limit, params.Cursor)
+	items, nextCursor, err := database.ListPage(query, slowStockKeyset, params.Limit, params.Cursor)
 	for index, item := range items {
 		items[index].StockValue = actor.FilterCost(*item.StockValue)
 	}

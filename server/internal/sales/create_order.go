@@ -36,7 +36,7 @@ func CreateOrder(db *gorm.DB, actor authz.Actor, request api.CreateOrderRequest)
 	}
 
 	newSale := sale{OrderID: database.NewID(), Store: store, Request: request, Totals: totals}
-	key := database.IdempotencyKey{BusinessID: actor.BusinessID, ClientUUID: request.ClientUUID, Operation: "create_order"}
+	key := actor.BuildIdempotencyKey(&request.ClientUUID, "create_order")
 	var details orderDetails
 	orderID, isCreated, err := database.RunOnce(db, key, newSale.OrderID, func(tx *gorm.DB) (err error) {
 		details, err = recordSale(tx, actor, newSale)
