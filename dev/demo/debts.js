@@ -3,8 +3,8 @@ const { format, subDays } = require('date-fns');
 
 /** Debtors from the paper book, who fill the oldest period of the ageing report. */
 const OLD_DEBTORS = [
-  { name: 'Corner Closet', phone: '+12025550163', opening_balance: '640.00', daysAgo: 95 },
-  { name: 'Rosa Alvarez', phone: '+12025550164', opening_balance: '180.00', daysAgo: 70 },
+  { name: 'Corner Closet', phone: '+1 202 555 0163', opening_balance: '640.00', daysAgo: 95 },
+  { name: 'Rosa Alvarez', phone: '+1 202 555 0164', opening_balance: '180.00', daysAgo: 70 },
 ];
 
 const CREDIT_LIMITS = { 'Golden Lotus Trading': '500.00', 'Northside Outfitters': '3000.00' };

@@ -65,3 +65,5 @@ stateScene(
   },
   SIGNED_OUT,
 );
+
+scene('sign-up-owner', ({ app }) => openSignedOut(app, 'SignUp'), SIGNED_OUT);

@@ -24,3 +24,7 @@ for (const [name, buttonKey] of Object.entries({
     await app.getButton(t(buttonKey)).click();
   });
 }
+
+stateScene('switch-store', async ({ app, demo, t }) => {
+  await app.getButton(t('components:switchStore', { name: demo.store.name })).click();
+});

@@ -92,3 +92,13 @@ stateScene('new-photo-refused', async ({ app, t }) => {
   await app.getButton(t('products:photos.sources.camera')).click();
   await app.getButton(t('products:photos.openSettings')).waitFor();
 });
+
+stateScene('list-loading', async ({ app, network }) => {
+  await network.stall('/products?');
+  await app.open('Products');
+});
+
+stateScene('list-error', async ({ app, network }) => {
+  await network.fail('/products?');
+  await app.open('Products');
+});

@@ -68,3 +68,25 @@ stateScene('offline', async ({ app, t }) => {
   await app.open('Reports');
   await app.getByText(t('reports:offline')).waitFor();
 });
+
+scene('negative-stock', async ({ app, demo, network }) => {
+  const { items: products } = await demo.api.get('/products', { store: demo.store.id, limit: 3 });
+  const items = products.map(({ id, code, name, variants: [variant] }, index) => ({
+    store_id: demo.store.id,
+    product_id: id,
+    variant_id: variant.id,
+    code,
+    name,
+    color: variant.color,
+    size: variant.size,
+    qty: index - products.length,
+  }));
+  await network.respond('/reports/negative-stock', { items, next_cursor: null });
+  await app.open('NegativeStock', {});
+  await app.getByText(items[0].name).waitFor();
+});
+
+stateScene('date-range', async ({ app, t }) => {
+  await openMonthReport({ app, t }, 'reports:seeAll');
+  await app.getButton('–').click();
+});

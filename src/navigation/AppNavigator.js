@@ -8,9 +8,12 @@ import { RouteNamesContext } from '../context/RouteNamesContext';
 import { useStores } from '../context/StoresContext';
 import { useTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
+import { RailLayout } from './RailLayout';
 import { routes } from './routes';
 
 const Stack = createNativeStackNavigator();
+
+const renderLayout = props => <RailLayout {...props} />;
 
 export const AppNavigator = observer(function AppNavigator({ navigationRef }) {
   const { session } = useStores();
@@ -23,7 +26,7 @@ export const AppNavigator = observer(function AppNavigator({ navigationRef }) {
   return (
     <RouteNamesContext value={routeNames}>
       <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
           {/* A change of membership closes every screen, those of any signed-in user included. */}
           <Stack.Group navigationKey={hasHome ? session.member.id : 'no-home'}>
             {hasHome && <Stack.Screen name={HOME_ROUTE_NAME} component={HomeTabs} />}

@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TAB_NAMES } from '../constants/navigation';
 import { useRouteNames } from '../hooks/useHasRoute';
-import { useLayout } from '../theme';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
@@ -12,13 +11,9 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export function HomeTabs() {
   const routeNames = useRouteNames();
-  const { isTablet } = useLayout();
 
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
-    >
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TAB_NAMES.filter(name => routeNames.has(name)).map(name => (
         <Tabs.Screen key={name} name={name} component={TabStack} />
       ))}

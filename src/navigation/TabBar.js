@@ -1,15 +1,11 @@
-import { observer } from 'mobx-react-lite';
-import { useTranslation } from 'react-i18next';
-
-import { BottomTabBar, NavigationRail } from '../components';
-import { TAB_ICONS } from '../constants/navigation';
-import { useStores } from '../context/StoresContext';
+import { BottomTabBar } from '../components';
 import { useLayout } from '../theme';
+import { useTabItems } from './useTabItems';
 
-export const TabBar = observer(function TabBar({ state, navigation }) {
-  const { t } = useTranslation('common');
-  const { session } = useStores();
-  const { isTablet } = useLayout();
+/** The phone's tab bar. A tablet has the rail of RailLayout instead. */
+export function TabBar({ state, navigation }) {
+  const items = useTabItems();
+  const { isPhone } = useLayout();
 
   function selectTab(tabName) {
     // On this event, the focused tab's stack returns to its first screen.
@@ -18,24 +14,7 @@ export const TabBar = observer(function TabBar({ state, navigation }) {
     navigation.navigate(tabName);
   }
 
-  const props = {
-    items: state.routes.map(({ name }) => ({
-      key: name,
-      label: t(`tab.${name}`),
-      icon: TAB_ICONS[name],
-      testID: `tab-${name}`,
-    })),
-    activeKey: state.routes[state.index].name,
-    onSelect: selectTab,
-  };
-
-  return isTablet ? (
-    <NavigationRail
-      {...props}
-      userName={session.user?.name}
-      onUserPress={() => navigation.navigate('Account')}
-    />
-  ) : (
-    <BottomTabBar {...props} />
-  );
-});
+  return isPhone ? (
+    <BottomTabBar items={items} activeKey={state.routes[state.index].name} onSelect={selectTab} />
+  ) : null;
+}

@@ -13,11 +13,11 @@ const Stack = createNativeStackNavigator();
 export function TabStack({ route: { name: tabName } }) {
   const routeNames = useRouteNames();
   const insets = useSafeAreaInsets();
-  const { isTablet } = useLayout();
-  // The tab bar or the rail has already taken the inset on its side.
+  const { isPhone } = useLayout();
+  // The phone's tab bar has already taken the bottom inset.
   const contentInsets = useMemo(
-    () => ({ ...insets, [isTablet ? 'left' : 'bottom']: 0 }),
-    [insets, isTablet],
+    () => (isPhone ? { ...insets, bottom: 0 } : insets),
+    [insets, isPhone],
   );
   const rootRoute = routes.find(route => route.name === tabName);
   const nestedRoutes = routes.filter(route => route.tab === tabName && routeNames.has(route.name));

@@ -3,4 +3,4 @@ export { makeStyles } from './makeStyles';
 export { swatches } from './swatches';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { fonts, radii, sizes, spacing, typography } from './tokens';
-export { useLayout } from './useLayout';
+export { ListPaneContext, useLayout } from './useLayout';

@@ -4,7 +4,8 @@ export const radii = { badge: 6, thumbnail: 10, control: 12, card: 16, sheet: 24
 
 export const sizes = {
   touchTarget: 44,
-  contentMaxWidth: 640,
+  // 640 of content between two tablet margins.
+  contentMaxWidth: 688,
   paneWidth: 392,
   dialogWidth: 480,
   floatingClearance: 76,

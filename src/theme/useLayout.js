@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from './tokens';
@@ -5,10 +6,15 @@ import { spacing } from './tokens';
 const TABLET_MIN_WIDTH = 600;
 const WIDE_MIN_WIDTH = 960;
 
+/** True inside a list pane, which is as narrow as a phone and so takes a phone's spacing. */
+export const ListPaneContext = createContext(false);
+
 /** Returns the breakpoint, screen margin and card gap for the current window width. */
 export function useLayout() {
   const { width, height } = useWindowDimensions();
   const isTablet = width >= TABLET_MIN_WIDTH;
+  const isListPane = useContext(ListPaneContext);
+  const hasWideSpacing = isTablet && !isListPane;
 
   return {
     width,
@@ -16,7 +22,7 @@ export function useLayout() {
     isPhone: !isTablet,
     isTablet,
     isWide: width >= WIDE_MIN_WIDTH,
-    margin: isTablet ? spacing.xl : spacing.lg,
-    gap: isTablet ? spacing.lg : spacing.md,
+    margin: hasWideSpacing ? spacing.xl : spacing.lg,
+    gap: hasWideSpacing ? spacing.lg : spacing.md,
   };
 }

@@ -17,7 +17,7 @@ const CUSTOMER_ROWS = [
 async function createCustomers(api) {
   const customers = [];
   for (const [index, [name, tier, note]] of CUSTOMER_ROWS.entries()) {
-    const phone = `+1202555${String(110 + index).padStart(4, '0')}`;
+    const phone = `+1 202 555 ${String(110 + index).padStart(4, '0')}`;
     customers.push(await api.post('/customers', { name, tier, note, phone }));
   }
   return customers;

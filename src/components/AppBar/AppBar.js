@@ -12,7 +12,7 @@ import { Text } from '../Text/Text';
 /** The bar of a stack screen. `onBack` defaults to `navigation.goBack`; null hides the button. */
 export function AppBar({ title, subtitle, action, backIcon = 'chevron-left', onBack }) {
   const { t } = useTranslation('common');
-  const { margin } = useLayout();
+  const { margin, isTablet } = useLayout();
   const navigation = useContext(NavigationContext);
   const isDetailPane = useContext(DetailPaneContext);
   const [actionWidth, setActionWidth] = useState(0);
@@ -20,7 +20,9 @@ export function AppBar({ title, subtitle, action, backIcon = 'chevron-left', onB
   const isCloseButton = backIcon === 'close';
 
   return (
-    <View style={[styles.bar, { paddingHorizontal: margin - spacing.md }]}>
+    <View
+      style={[styles.bar, isTablet && styles.tabletBar, { paddingHorizontal: margin - spacing.md }]}
+    >
       <View style={[styles.back, { flexBasis: actionWidth }]}>
         {hasBackButton ? (
           <IconButton
@@ -55,6 +57,7 @@ export function AppBar({ title, subtitle, action, backIcon = 'chevron-left', onB
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
+  tabletBar: { marginTop: spacing.lg, marginBottom: spacing.xs },
   // The back side mirrors the action's width to centre the title, and shrinks before the title does.
   back: { minWidth: sizes.touchTarget, flexShrink: 10000 },
   titles: { flexGrow: 1, flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { makeStyles, sizes, useLayout } from '../../theme';
+import { ListPaneContext, makeStyles, sizes, useLayout } from '../../theme';
 import { EmptyState } from '../States/EmptyState';
 import { DetailPaneContext } from './DetailPaneContext';
 
@@ -14,7 +14,9 @@ export function ListDetail({ list, detail, placeholder, placeholderIcon = 'gestu
 
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.listPane : styles.fill}>{list}</View>
+      <View style={isWide ? styles.listPane : styles.fill}>
+        <ListPaneContext.Provider value={isWide}>{list}</ListPaneContext.Provider>
+      </View>
       {isWide ? (
         <View style={styles.fill}>
           <DetailPaneContext.Provider value={true}>

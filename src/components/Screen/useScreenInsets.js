@@ -10,7 +10,7 @@ export const InsideScreenContext = createContext(false);
 /** True when an ActionBar or a sheet below the content has already applied the bottom inset. */
 export const HasFooterContext = createContext(false);
 
-/** Returns the safe-area insets that no tab bar, rail or enclosing Screen has applied yet. */
+/** Returns the safe-area insets that no tab bar or enclosing Screen has applied yet. */
 export function useScreenInsets() {
   const insets = useSafeAreaInsets();
   const { isPhone } = useLayout();
@@ -18,11 +18,10 @@ export function useScreenInsets() {
   const isInsideScreen = useContext(InsideScreenContext);
   const hasFooter = useContext(HasFooterContext);
   const hasTabBar = isInTabs && isPhone;
-  const hasRail = isInTabs && !isPhone;
 
   return {
     top: isInsideScreen ? 0 : insets.top,
-    left: isInsideScreen || hasRail ? 0 : insets.left,
+    left: isInsideScreen ? 0 : insets.left,
     right: isInsideScreen ? 0 : insets.right,
     bottom: hasTabBar || hasFooter ? 0 : insets.bottom,
   };

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBarAction, Button, Row, Screen } from '../../components';
 import { useStores } from '../../context/StoresContext';
+import { describeCustomer } from '../../utils/customerEntries';
 import { QueueSection } from '../queue/QueueSection';
 import { BalanceCard } from './BalanceCard';
+import { ContactHeading } from './ContactHeading';
 import { CustomerActivity } from './CustomerActivity';
-import { CustomerHeading } from './CustomerHeading';
 import { createPaymentDraft, DebtPaymentSheet } from './DebtPaymentSheet';
 import { MissingCustomer } from './MissingCustomer';
 import { isDebtor } from './sortCustomers';
@@ -60,7 +61,7 @@ export const CustomerDetail = observer(function CustomerDetail({ customerId }) {
         customerId={customerId}
         header={
           <>
-            <CustomerHeading customer={customer} />
+            <ContactHeading contact={customer} subtitle={describeCustomer(customer)} />
             <BalanceCard
               customer={customer}
               onWriteOff={session.isOwner && hasDebt ? () => setOpenModal('writeOff') : undefined}

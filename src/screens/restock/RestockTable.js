@@ -41,7 +41,7 @@ function VariantRow({ variant }) {
     <Row gap={spacing.xs} accessible aria-label={t('rowLabel', { name, ...figures })}>
       <Row flex>
         <ColorSwatch name={variant.color} size={12} />
-        <Text variant="bodySmall" numberOfLines={1} style={styles.name}>
+        <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
           {name || t('oneSize')}
         </Text>
       </Row>
@@ -98,5 +98,5 @@ export function RestockTable({ variants }) {
 const styles = StyleSheet.create({
   table: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   name: { flexShrink: 1 },
-  cell: { width: 52 },
+  cell: { width: 46 },
 });

@@ -45,6 +45,7 @@ export function InviteStaffScreen({ navigation, route }) {
   return (
     <Screen
       title={t('invite.title')}
+      backIcon="close"
       footer={
         <SubmitFooter submission={submission} label={t('invite.submit')} testID="invite-submit" />
       }

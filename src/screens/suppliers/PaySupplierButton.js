@@ -95,7 +95,11 @@ export const PaySupplierButton = observer(function PaySupplierButton({
             helper={t('payment.help', { name: session.getStore(storeId)?.name })}
             rules={amountRules}
           />
-          <FormPaymentMethodPicker control={control} name="method" />
+          <FormPaymentMethodPicker
+            control={control}
+            name="method"
+            label={t('customers:payment.method')}
+          />
           <NoteField control={control} />
         </Fieldset>
       </Sheet>

@@ -4,21 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppBarAction,
-  Avatar,
+  Card,
   CardList,
   EmptyState,
+  Figure,
   ListCard,
   ListItem,
   LoadedScreen,
   QueryState,
   Screen,
-  SegmentedControl,
+  TopTabs,
 } from '../../components';
 import { useFormat } from '../../context/FormatContext';
 import { usePurchases } from '../../queries/purchases';
 import { useSupplier, useSupplierEntries } from '../../queries/suppliers';
+import { useLayout } from '../../theme';
 import { isPositiveAmount } from '../../utils/money';
-import { HeadlineFigure } from '../documentLines/HeadlineFigure';
+import { ContactHeading } from '../customers/ContactHeading';
 import { PurchaseRow } from '../purchases/PurchaseRow';
 import { getBalanceDisplay } from './describeBalance';
 import { SupplierActions } from './SupplierActions';
@@ -30,20 +32,14 @@ function SupplierOverview({ supplier }) {
   const balance = supplier.balance && getBalanceDisplay(supplier.balance);
 
   return (
-    <ListCard>
-      <ListItem
-        leading={<Avatar name={supplier.name} size={48} />}
-        title={supplier.name}
-        subtitle={[supplier.phone, supplier.note].filter(Boolean).join('\n')}
-      />
+    <>
+      <ContactHeading contact={supplier} subtitle={supplier.phone} />
       {balance ? (
-        <HeadlineFigure
-          label={t(`balance.${balance.kind}`)}
-          value={formatMoney(balance.amount)}
-          color={balance.color}
-        />
+        <Card>
+          <Figure label={t(`balance.${balance.kind}`)} value={formatMoney(balance.amount)} />
+        </Card>
       ) : null}
-    </ListCard>
+    </>
   );
 }
 
@@ -51,6 +47,7 @@ function SupplierBody({ supplier, refetchSupplier }) {
   const { t } = useTranslation('suppliers');
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
+  const { margin } = useLayout();
   const [tab, setTab] = useState('history');
   const entries = useSupplierEntries(supplier.id);
   const purchases = usePurchases({ supplier: supplier.id });
@@ -75,13 +72,14 @@ function SupplierBody({ supplier, refetchSupplier }) {
       header={
         <>
           <SupplierOverview supplier={supplier} />
-          <SegmentedControl
+          <TopTabs
             options={[
               { value: 'history', label: t('history') },
               { value: 'purchases', label: t('purchases:list.title') },
             ]}
             value={tab}
             onChange={setTab}
+            style={{ marginHorizontal: -margin }}
           />
         </>
       }

@@ -7,12 +7,13 @@ import { useFormat } from '../../../context/FormatContext';
 import { useStores } from '../../../context/StoresContext';
 import { spacing } from '../../../theme';
 
-const CHARACTER_WIDTH = 9;
+const CHARACTER_WIDTH = 9.5;
+const MIN_CELL_LENGTH = 4;
 
 /** Returns one width that holds any size and quantity of `rows`, so that the cells form columns. */
 function getCellWidth(rows) {
   const lengths = rows.flatMap(row => row.cells.map(cell => `${cell.size}×${cell.qty}`.length));
-  return Math.max(...lengths) * CHARACTER_WIDTH + spacing.sm;
+  return Math.max(MIN_CELL_LENGTH, ...lengths) * CHARACTER_WIDTH + spacing.xs;
 }
 
 function ColorRow({ row, cellWidth }) {

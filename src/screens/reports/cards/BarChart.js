@@ -48,7 +48,11 @@ export function BarChart({ bars, selectedIndex, onSelect }) {
   const selectedBar = bars[selectedIndex];
   const valueInset = (selectedBar.formattedValue.length * VALUE_CHARACTER_WIDTH) / 2;
   const valueX = clamp(getCenterX(selectedIndex), AXIS_WIDTH + valueInset, width - valueInset);
-  const valueY = getY(Math.max(selectedBar.value, 0)) - 6;
+  // The label clears every bar under it, and not only the selected one.
+  const coveredValues = bars
+    .filter((_, index) => Math.abs(getCenterX(index) - valueX) < valueInset + barWidth / 2)
+    .map(bar => bar.value);
+  const valueY = getY(Math.max(0, ...coveredValues)) - 6;
 
   const renderTick = tick => (
     <G key={tick}>

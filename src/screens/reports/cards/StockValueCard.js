@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Row, SummaryRow } from '../../../components';
 import { useFormat } from '../../../context/FormatContext';
+import { spacing } from '../../../theme';
 import { ProductThumbnail } from '../../products/ProductThumbnail';
 import { CardLink, ReportCard } from './ReportCard';
 
@@ -33,7 +35,7 @@ export function StockValueCard({ stock, storeId }) {
         </>
       }
     >
-      <Row>
+      <Row style={styles.thumbnails}>
         {stock.most_stocked_product_ids.map(productId => (
           <ProductThumbnail key={productId} productId={productId} size={56} />
         ))}
@@ -51,3 +53,5 @@ export function StockValueCard({ stock, storeId }) {
     </ReportCard>
   );
 }
+
+const styles = StyleSheet.create({ thumbnails: { paddingVertical: spacing.xs } });

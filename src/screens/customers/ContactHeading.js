@@ -3,13 +3,13 @@ import { Linking } from 'react-native';
 
 import { Avatar, Column, Icon, IconButton, Row, showToast, Text } from '../../components';
 import { spacing } from '../../theme';
-import { describeCustomer } from '../../utils/customerEntries';
 
-export function CustomerHeading({ customer }) {
+/** The name, call button and note of a customer or supplier. */
+export function ContactHeading({ contact, subtitle }) {
   const { t } = useTranslation('customers');
-  const dialString = customer.phone?.replace(/[^\d+]/g, '');
+  const dialString = contact.phone?.replace(/[^\d+]/g, '');
 
-  const callCustomer = () =>
+  const callContact = () =>
     Linking.openURL(`tel:${dialString}`).catch(() =>
       showToast(t('detail.callFailed'), { tone: 'error' }),
     );
@@ -17,30 +17,32 @@ export function CustomerHeading({ customer }) {
   return (
     <Column gap={spacing.sm}>
       <Row gap={spacing.md}>
-        <Avatar name={customer.name} size={52} />
+        <Avatar name={contact.name} size={52} />
         <Column flex>
           <Text role="heading" variant="titleLarge" numberOfLines={3}>
-            {customer.name}
+            {contact.name}
           </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {describeCustomer(customer)}
-          </Text>
+          {subtitle ? (
+            <Text variant="bodySmall" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
         {dialString ? (
           <IconButton
             icon="phone-outline"
             variant="outlined"
             label={t('detail.call')}
-            onPress={callCustomer}
+            onPress={callContact}
           />
         ) : null}
       </Row>
-      {customer.note ? (
+      {contact.note ? (
         <Row gap={6} align="flex-start">
           <Icon name="note-text-outline" size={18} color="textSecondary" />
           <Column flex>
             <Text variant="bodySmall" color="textSecondary">
-              {customer.note}
+              {contact.note}
             </Text>
           </Column>
         </Row>
