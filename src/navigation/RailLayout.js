@@ -17,7 +17,7 @@ export const RailLayout = observer(function RailLayout({ state, navigation, chil
   const items = useTabItems();
   const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
-  const hasRail = useLayout().isTablet && Boolean(session.member);
+  const hasRail = useLayout().isTablet && session.hasAccess('member');
   const contentInsets = useMemo(
     () => (hasRail ? { ...insets, left: 0 } : insets),
     [insets, hasRail],

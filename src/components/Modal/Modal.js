@@ -82,7 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
   centeredFrame: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },
   panel: { width: '100%', maxHeight: '90%', overflow: 'hidden', backgroundColor: colors.surface },
   bottomPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  centeredPanel: { borderRadius: radii.sheet },
+  centeredPanel: { borderWidth: 1, borderColor: colors.divider, borderRadius: radii.sheet },
   tallPanel: { height: '90%' },
   closingPanel: { pointerEvents: 'none' },
 }));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,17 +6,13 @@ import { useFormat } from '../../context/FormatContext';
 import { spacing } from '../../theme';
 import { ProductThumbnail } from '../products/ProductThumbnail';
 
-/** A ranked product whose bar is its share of `topUnitCount`. It opens the product's breakdown. */
-export function BestSellerRow({ item, rank, topUnitCount, scope, style }) {
+/** A ranked product whose bar is its share of `topUnitCount`. */
+export function BestSellerRow({ item, rank, topUnitCount, onPress, style }) {
   const { t } = useTranslation('common');
   const { formatMoney } = useFormat();
-  const navigation = useNavigation();
 
   return (
-    <Touchable
-      style={[styles.row, style]}
-      onPress={() => navigation.navigate('ProductSales', { ...scope, productId: item.product_id })}
-    >
+    <Touchable style={[styles.row, style]} onPress={onPress}>
       <Row gap={spacing.md}>
         <Text variant="bodySmall" weight="medium" color="textSecondary" style={styles.rank}>
           {rank}

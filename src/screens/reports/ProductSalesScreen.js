@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { groupBy, sumBy, union } from 'lodash';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -58,8 +59,8 @@ function OptionBreakdown({ title, option, orderedValues = [], variants }) {
   );
 }
 
-export const ProductSalesScreen = observer(function ProductSalesScreen({ route, navigation }) {
-  const { productId, ...scope } = route.params;
+export const ProductSales = observer(function ProductSales({ productId, scope }) {
+  const navigation = useNavigation();
   const { t } = useTranslation('reports');
   const { formatMoney } = useFormat();
   const product = useStores().catalog.getProduct(productId);
@@ -100,6 +101,11 @@ export const ProductSalesScreen = observer(function ProductSalesScreen({ route, 
     </RangeReportScreen>
   );
 });
+
+export function ProductSalesScreen({ route }) {
+  const { productId, ...scope } = route.params;
+  return <ProductSales productId={productId} scope={scope} />;
+}
 
 const styles = StyleSheet.create({
   label: { width: 96 },

@@ -98,5 +98,5 @@ export function RestockTable({ variants }) {
 const styles = StyleSheet.create({
   table: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   name: { flexShrink: 1 },
-  cell: { width: 46 },
+  cell: { width: 52 },
 });

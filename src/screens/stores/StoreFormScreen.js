@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Card,
   FormSelectField,
   FormSwitchRow,
   FormTextField,
@@ -18,6 +19,7 @@ import { useStores } from '../../context/StoresContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useSaveStore } from '../../queries/stores';
+import { spacing } from '../../theme';
 import { NameField } from '../auth/CredentialFields';
 import { getTimeZoneOptions } from './timeZones';
 
@@ -57,17 +59,20 @@ export const StoreFormScreen = observer(function StoreFormScreen({ route }) {
   return (
     <Screen
       title={store ? t('edit') : t('add')}
+      backIcon="close"
       footer={<SubmitFooter submission={submission} label={t('common:save')} />}
     >
-      <NameField control={control} label={t('name')} />
-      <FormSelectField
-        isSearchable
-        control={control}
-        name="timezone"
-        label={t('timeZone')}
-        helper={t('timeZoneHint')}
-        options={getTimeZoneOptions([store?.timezone ?? deviceTimeZone, deviceTimeZone])}
-      />
+      <Card gap={spacing.md}>
+        <NameField control={control} label={t('name')} />
+        <FormSelectField
+          isSearchable
+          control={control}
+          name="timezone"
+          label={t('timeZone')}
+          helper={t('timeZoneHint')}
+          options={getTimeZoneOptions([store?.timezone ?? deviceTimeZone, deviceTimeZone])}
+        />
+      </Card>
       <ListCard>
         <FormSwitchRow
           control={control}
@@ -86,22 +91,24 @@ export const StoreFormScreen = observer(function StoreFormScreen({ route }) {
         ) : null}
       </ListCard>
       <SectionHeader title={t('printing')} />
-      <FormTextField
-        multiline
-        control={control}
-        name="receipt_header"
-        label={t('receiptHeader')}
-        placeholder={t('receiptHeaderPlaceholder')}
-        maxLength={MAX_RECEIPT_TEXT_LENGTH}
-      />
-      <FormTextField
-        multiline
-        control={control}
-        name="receipt_footer"
-        label={t('receiptFooter')}
-        placeholder={t('receiptFooterPlaceholder')}
-        maxLength={MAX_RECEIPT_TEXT_LENGTH}
-      />
+      <Card gap={spacing.md}>
+        <FormTextField
+          multiline
+          control={control}
+          name="receipt_header"
+          label={t('receiptHeader')}
+          placeholder={t('receiptHeaderPlaceholder')}
+          maxLength={MAX_RECEIPT_TEXT_LENGTH}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="receipt_footer"
+          label={t('receiptFooter')}
+          placeholder={t('receiptFooterPlaceholder')}
+          maxLength={MAX_RECEIPT_TEXT_LENGTH}
+        />
+      </Card>
     </Screen>
   );
 });

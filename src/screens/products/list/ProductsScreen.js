@@ -105,6 +105,7 @@ export const ProductsScreen = observer(function ProductsScreen({ navigation }) {
 
   const list = (
     <Screen
+      isFullWidth
       isScrollable={false}
       header={
         <TabHeader>{hasProducts ? <SortButton sort={sort} onChange={setSort} /> : null}</TabHeader>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components';
@@ -6,6 +7,7 @@ import { CardLink, ReportCard } from './ReportCard';
 
 export function BestSellersCard({ items, scope }) {
   const { t } = useTranslation('reports');
+  const navigation = useNavigation();
 
   return (
     <ReportCard
@@ -19,7 +21,9 @@ export function BestSellersCard({ items, scope }) {
           item={item}
           rank={index + 1}
           topUnitCount={items[0].units_sold}
-          scope={scope}
+          onPress={() =>
+            navigation.navigate('ProductSales', { ...scope, productId: item.product_id })
+          }
         />
       ))}
     </ReportCard>
