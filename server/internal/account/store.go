@@ -48,7 +48,7 @@ func GetStore(db *gorm.DB, actor authz.Actor, storeID uuid.UUID) (api.Store, err
 func CreateStore(db *gorm.DB, actor authz.Actor, request api.CreateStoreRequest) (api.Store, error) {
 	store := model.Store{
 		ID: database.NewID(), BusinessID: actor.BusinessID, Name: text.Normalize(request.Name),
-		Timezone:           lo.FromPtrOr(request.Timezone, actor.BusinessStores[0].Location.String()),
+		Timezone:           lo.FromPtrOr(request.Timezone, actor.GetFirstStore().Location.String()),
 		AllowNegativeStock: lo.FromPtr(request.AllowNegativeStock), Active: true,
 		ReceiptHeader: text.Normalize(lo.FromPtr(request.ReceiptHeader)),
 		ReceiptFooter: text.Normalize(lo.FromPtr(request.ReceiptFooter)), CreatedAt: actor.RequestTime,

@@ -30,6 +30,10 @@ func (a Actor) GetBusinessStore(storeID uuid.UUID) (Store, error) {
 	return store, nil
 }
 
+// GetFirstStore returns the business's oldest store, whose time zone dates what spans stores, such
+// as a customer's balance.
+func (a Actor) GetFirstStore() Store { return a.BusinessStores[0] }
+
 // CanAccessStore reports whether the member may access the store.
 func (a Actor) CanAccessStore(storeID uuid.UUID) bool { return slices.Contains(a.StoreIDs, storeID) }
 

@@ -33,10 +33,8 @@ var newestEntryKeyset = database.Keyset[model.CashEntry]{
 // ListEntries returns one page of a store's journal, newest first. Running balances are counted
 // back from the current balance, so a page does not read the entries before it.
 func ListEntries(db *gorm.DB, actor authz.Actor, params api.ListCashEntriesParams) (api.CashEntryList, error) {
-	if params.StartDate != nil && params.EndDate != nil {
-		if err := authz.CheckDateRange(params.StartDate.Time, params.EndDate.Time); err != nil {
-			return api.CashEntryList{}, err
-		}
+	if err := authz.CheckOptionalDateRange(params.StartDate, params.EndDate); err != nil {
+		return api.CashEntryList{}, err
 	}
 	store, err := actor.GetStore(params.Store)
 	if err != nil {

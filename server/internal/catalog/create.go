@@ -31,7 +31,7 @@ func CreateProduct(db *gorm.DB, actor authz.Actor, request api.CreateProductRequ
 		return api.Product{}, false, err
 	}
 
-	key := buildIdempotencyKey(actor, request.ClientUUID, "create_product")
+	key := actor.BuildIdempotencyKey(request.ClientUUID, "create_product")
 	productID, isCreated, err := database.RunOnce(db, key, product.ID, func(tx *gorm.DB) error {
 		if err := tx.Create(&product).Error; err != nil {
 			return convertDuplicateCodeError(err, product)

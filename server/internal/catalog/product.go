@@ -53,13 +53,6 @@ func convertDuplicateCodeError(err error, product model.Product) error {
 	return err
 }
 
-// buildIdempotencyKey gives a request without a client_uuid a key of its own.
-func buildIdempotencyKey(actor authz.Actor, clientUUID *uuid.UUID, operation string) database.IdempotencyKey {
-	return database.IdempotencyKey{
-		BusinessID: actor.BusinessID, ClientUUID: lo.FromPtrOr(clientUUID, database.NewID()), Operation: operation,
-	}
-}
-
 func listVariants(db *gorm.DB, productIDs ...uuid.UUID) ([]model.Variant, error) {
 	var variants []model.Variant
 	if err := db.Where("product_id = ANY(?)", database.UUIDArray(productIDs)).Order("id").Find(&variants).Error; err != nil {

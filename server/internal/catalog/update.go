@@ -22,7 +22,7 @@ func UpdateProduct(
 	db *gorm.DB, storage photo.Storage, actor authz.Actor, productID uuid.UUID, request api.UpdateProductRequest,
 ) (api.Product, error) {
 	var removedPhotoPaths []string
-	key := buildIdempotencyKey(actor, request.ClientUUID, "update_product:"+productID.String())
+	key := actor.BuildIdempotencyKey(request.ClientUUID, "update_product").WithTarget(productID)
 	_, _, err := database.RunOnce(db, key, productID, func(tx *gorm.DB) error {
 		oldProduct, err := lockProduct(tx, actor, productID)
 		if err != nil {

@@ -56,7 +56,7 @@ func loadAgeing(db *gorm.DB, actor authz.Actor, customerIDs database.UUIDArray, 
 // selectAgeing sums unpaid opening balances and open orders by their age in calendar days on date.
 // firstColumn is constant SQL.
 func selectAgeing(db *gorm.DB, actor authz.Actor, date time.Time, firstColumn string) *gorm.DB {
-	store := getCalendarStore(actor)
+	store := actor.GetFirstStore()
 	recentStart, middleStart := store.GetDayStart(date.AddDate(0, 0, -30)), store.GetDayStart(date.AddDate(0, 0, -60))
 	return db.Table("customers").
 		Select(firstColumn+`,

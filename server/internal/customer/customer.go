@@ -59,17 +59,13 @@ func selectCustomers(db *gorm.DB, actor authz.Actor) *gorm.DB {
 		Where("business_id = ?", actor.BusinessID)
 }
 
-// getCalendarStore returns the first store. A balance spans stores, so that store's time zone
-// dates all of it.
-func getCalendarStore(actor authz.Actor) authz.Store { return actor.BusinessStores[0] }
-
-func getToday(actor authz.Actor) time.Time { return getCalendarStore(actor).GetDate(actor.RequestTime) }
+func getToday(actor authz.Actor) time.Time { return actor.GetFirstStore().GetDate(actor.RequestTime) }
 
 func toCalendarDate(actor authz.Actor, instant *time.Time) *types.Date {
 	if instant == nil {
 		return nil
 	}
-	return &types.Date{Time: getCalendarStore(actor).GetDate(*instant)}
+	return &types.Date{Time: actor.GetFirstStore().GetDate(*instant)}
 }
 
 func toCustomerResponses(actor authz.Actor, rows []customerRow) []api.Customer {

@@ -18,7 +18,7 @@ import (
 func setOpeningBalance(actor authz.Actor, customer *model.Customer, amount *money.Amount, date *types.Date) error {
 	var calendarDate *time.Time
 	if date != nil {
-		if err := getCalendarStore(actor).CheckPastDate("opening_balance_date", date.Time, actor.RequestTime); err != nil {
+		if err := actor.GetFirstStore().CheckPastDate("opening_balance_date", date.Time, actor.RequestTime); err != nil {
 			return err
 		}
 		calendarDate = &date.Time

@@ -53,7 +53,7 @@ func buildStatements(tx *gorm.DB, actor authz.Actor, customers []api.Customer, s
 	if err := authz.CheckDateRange(startDate.Time, endDate.Time); err != nil {
 		return nil, err
 	}
-	store := getCalendarStore(actor)
+	store := actor.GetFirstStore()
 	startTime, endTime := store.GetDayStart(startDate.Time), store.GetDayEnd(endDate.Time)
 	customerIDs := database.UUIDArray(lo.Map(customers, func(customer api.Customer, _ int) uuid.UUID { return customer.ID }))
 

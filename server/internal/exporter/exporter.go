@@ -26,10 +26,8 @@ type export struct {
 // ExportData adds the sheets of params.Kind to writer. Rows pass through one at a time, and all
 // sheets are read from one snapshot.
 func ExportData(db *gorm.DB, actor authz.Actor, params api.ExportDataParams, writer *spreadsheet.Writer) error {
-	if params.StartDate != nil && params.EndDate != nil {
-		if err := authz.CheckDateRange(params.StartDate.Time, params.EndDate.Time); err != nil {
-			return err
-		}
+	if err := authz.CheckOptionalDateRange(params.StartDate, params.EndDate); err != nil {
+		return err
 	}
 	store, err := actor.GetStore(params.Store)
 	if err != nil {

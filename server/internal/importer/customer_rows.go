@@ -2,7 +2,6 @@ package importer
 
 import (
 	"cmp"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -21,14 +20,12 @@ const (
 	maxNoteLength         = 1000
 )
 
-var nonDigitPattern = regexp.MustCompile(`\D`)
-
 // contact is a name and phone number in the form in which they are compared. The number has no
 // leading zeros, because spreadsheet programs drop them.
 type contact struct{ name, phone string }
 
 func newContact(name, phone string) contact {
-	return contact{name: text.FoldCase(name), phone: strings.TrimLeft(nonDigitPattern.ReplaceAllString(phone, ""), "0")}
+	return contact{name: text.FoldCase(name), phone: strings.TrimLeft(text.ExtractDigits(phone), "0")}
 }
 
 type customerRow struct {

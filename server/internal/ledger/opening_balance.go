@@ -34,7 +34,7 @@ func (c CustomerChange) ChangesOpeningBalance() bool {
 // earlier one, or means today. The balance occurs at the start of its date in the first store, so
 // that it precedes that day's orders. A balance of 0 has no date.
 func SetOpeningBalance(actor authz.Actor, customer *model.Customer, amount money.Amount, date *time.Time) {
-	store := actor.BusinessStores[0]
+	store := actor.GetFirstStore()
 	customer.OpeningBalance = amount
 	switch {
 	case amount.IsZero():
@@ -97,7 +97,7 @@ func buildCorrectionEntry(actor authz.Actor, previous, corrected model.Customer)
 		if instant == nil {
 			return nil
 		}
-		return new(actor.BusinessStores[0].GetDate(*instant).Format(time.DateOnly))
+		return new(actor.GetFirstStore().GetDate(*instant).Format(time.DateOnly))
 	}
 	return AuditEntry{
 		Action: auditActionOpeningBalanceChanged, RefType: api.DocumentTypeCustomer, RefID: corrected.ID,

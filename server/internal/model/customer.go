@@ -1,7 +1,6 @@
 package model
 
 import (
-	"regexp"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,11 +29,9 @@ type Customer struct {
 	CreatedAt          time.Time
 }
 
-var nonDigitPattern = regexp.MustCompile(`\D`)
-
 // SetContact sets Name, Phone and the SearchText derived from them. A blank phone removes it.
 // SearchText also holds the phone's digits alone, so that a search needs no spaces or dashes.
 func (c *Customer) SetContact(name, phone string) {
 	c.Name, c.Phone = text.Normalize(name), lo.EmptyableToPtr(text.Normalize(phone))
-	c.SearchText = text.BuildSearchText(name, phone, nonDigitPattern.ReplaceAllString(phone, ""))
+	c.SearchText = text.BuildSearchText(name, phone, text.ExtractDigits(phone))
 }

@@ -11,9 +11,6 @@ import (
 // MaxVariantCount is the limit of colours × sizes of one product.
 const MaxVariantCount = 2500
 
-// AuditActionCostChanged records a new cost. Its cost details are old_cost and new_cost.
-const AuditActionCostChanged = "product_cost_changed"
-
 // Pair is the colour and size of a variant. A product without colours or sizes has "" there.
 type Pair struct {
 	Color string

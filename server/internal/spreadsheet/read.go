@@ -77,13 +77,13 @@ func (c *sheetCollector) addRow(sheetName string, rowNumber int, cells []string)
 	for index, cell := range cells {
 		cells[index] = cleanCell(cell)
 	}
-	if len(cells) > maxColumnCount && HasText(cells[maxColumnCount:]) {
+	if len(cells) > maxColumnCount && hasText(cells[maxColumnCount:]) {
 		return newColumnCountError()
 	}
 	if c.cellCount += len(cells); c.cellCount > maxCellCount {
 		return newCellCountError()
 	}
-	if !HasText(cells) {
+	if !hasText(cells) {
 		return nil
 	}
 	if c.rowCount++; c.rowCount > MaxRowCount+MaxHeaderRowCount {
@@ -97,8 +97,8 @@ func (c *sheetCollector) addRow(sheetName string, rowNumber int, cells []string)
 	return nil
 }
 
-// HasText reports whether any of cells is not blank.
-func HasText(cells []string) bool {
+// hasText reports whether any of cells is not blank.
+func hasText(cells []string) bool {
 	return slices.ContainsFunc(cells, func(cell string) bool { return cell != "" })
 }
 

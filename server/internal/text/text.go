@@ -2,6 +2,7 @@
 package text
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -44,3 +45,8 @@ var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 func BuildSearchPattern(search string) string {
 	return "%" + likeEscaper.Replace(BuildSearchText(search)) + "%"
 }
+
+var nonDigitPattern = regexp.MustCompile(`\D`)
+
+// ExtractDigits returns the digits of a phone number, without its spaces and punctuation.
+func ExtractDigits(phone string) string { return nonDigitPattern.ReplaceAllString(phone, "") }
