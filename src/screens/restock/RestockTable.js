@@ -38,7 +38,7 @@ function VariantRow({ variant }) {
   };
 
   return (
-    <Row gap={spacing.xs} accessible aria-label={t('rowLabel', { name, ...figures })}>
+    <Row gap={0} accessible aria-label={t('rowLabel', { name, ...figures })}>
       <Row flex>
         <ColorSwatch name={variant.color} size={12} />
         <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
@@ -66,7 +66,7 @@ export function RestockTable({ variants }) {
 
   return (
     <Column gap={6} style={styles.table}>
-      <Row gap={spacing.xs} justify="flex-end" align="flex-end" aria-hidden>
+      <Row gap={0} justify="flex-end" align="flex-end" aria-hidden>
         {COLUMN_NAMES.map(name => (
           <Text
             key={name}
@@ -98,5 +98,5 @@ export function RestockTable({ variants }) {
 const styles = StyleSheet.create({
   table: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   name: { flexShrink: 1 },
-  cell: { width: 52 },
+  cell: { width: 53 },
 });

@@ -130,7 +130,7 @@ export function StockMatrix({ product, getQty, selectedVariantId, onVariantPress
                 {size || t('common:pieces')}
               </Caption>
             ))}
-            {hasRowTotals ? <Caption style={totalStyle}>{t('common:all')}</Caption> : null}
+            {hasRowTotals ? <Caption style={totalStyle}>{t('common:pieces')}</Caption> : null}
           </View>
           {colors.map(color => (
             <View key={color} style={styles.row}>

@@ -93,6 +93,13 @@ export function BarChart({ bars, selectedIndex, onSelect }) {
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {ticks.map(renderTick)}
           {bars.map(renderBar)}
+          <Line
+            x1={getCenterX(selectedIndex)}
+            x2={getCenterX(selectedIndex)}
+            y1={valueY + 6}
+            y2={getY(Math.max(selectedBar.value, 0))}
+            stroke={colors.accent}
+          />
           <Rect
             x={valueX - valueInset}
             y={valueY - 12}
