@@ -40,6 +40,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Accounts
   /auth/signup:
     post:
       operationId: signUp
@@ -211,6 +212,119 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Store' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Staff
+  /members:
+    get:
+      operationId: listMemberNames
+      summary: List the names of the business's members, for filters
+      tags: [staff]
+      x-access: member
+      responses:
+        '200':
+          description: Every member on one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberNameList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /staff:
+    get:
+      operationId: listStaff
+      summary: List the members with their access
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The members, oldest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMemberList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /staff/invite:
+    post:
+      operationId: createInvite
+      summary: Invite a person, replacing an earlier invite of theirs
+      tags: [staff]
+      x-access: [manage_staff]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateInviteRequest' } } }
+      responses:
+        '201':
+          description: The invite, with `invite_code` unless the code is sent by mail.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /staff/{id}:
+    get:
+      operationId: getStaffMember
+      summary: Get a member
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMember' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateStaffMember
+      summary: Change a member's access, or deactivate or reactivate them
+      description: |
+        The caller cannot edit the owner, themselves, or anyone who has or would get a role,
+        permission or store that the caller lacks.
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateStaffMemberRequest' } } }
+      responses:
+        '200':
+          description: The member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMember' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites:
+    get:
+      operationId: listInvites
+      summary: List the invites that have not been accepted
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The invites, newest first, without their codes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InviteList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/accept:
+    post:
+      operationId: acceptInvite
+      summary: Join a business with an invite code
+      tags: [staff]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AcceptInviteRequest' } } }
+      responses:
+        '200':
+          description: The membership. A wrong, expired or void code gives 400.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/{id}:
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite
+      tags: [staff]
+      x-access: [manage_staff]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: The code no longer works.
+        default: { $ref: '#/components/responses/Error' }
+
+  # Audit
   /audit-entries:
     get:
       operationId: listAuditEntries
@@ -275,107 +389,7 @@ paths:
           description: The connection is a WebSocket.
         default: { $ref: '#/components/responses/Error' }
 
-  /cash-entries:
-    get:
-      operationId: listCashEntries
-      summary: List a store's cash journal, newest first, with the running balance
-      description: With `method`, the running balance is that method's alone.
-      tags: [cash]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/Store'
-        - $ref: '#/components/parameters/OptionalStartDate'
-        - $ref: '#/components/parameters/OptionalEndDate'
-        - { name: method, in: query, schema: { $ref: '#/components/schemas/PaymentMethod' } }
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: One page of entries.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CashEntryList' } } }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: createCashEntry
-      summary: Record money that is put in or taken out and is not trade
-      tags: [cash]
-      x-access: [expenses]
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateCashEntryRequest' } }
-      responses:
-        '200':
-          description: A repeat. The entry of the first request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CashEntry' } } }
-        '201':
-          description: The new entry.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CashEntry' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /cash-summary:
-    get:
-      operationId: getCashSummary
-      summary: Sum a store's cash journal over a date range
-      tags: [cash]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/Store'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - { name: method, in: query, schema: { $ref: '#/components/schemas/PaymentMethod' } }
-      responses:
-        '200':
-          description: The balances before and after the range, and the money that moved in it.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CashSummary' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /cash-drawer:
-    get:
-      operationId: getCashDrawer
-      summary: Get the cash that a store's drawer should hold now
-      tags: [cash]
-      x-access: [expenses]
-      parameters:
-        - $ref: '#/components/parameters/Store'
-      responses:
-        '200':
-          description: The journal's balance for the method `cash`.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CashDrawer' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /day-closes:
-    get:
-      operationId: listDayCloses
-      summary: List a store's day closes, newest first
-      tags: [cash]
-      x-access: [expenses]
-      parameters:
-        - $ref: '#/components/parameters/Store'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: One page of day closes.
-          content: { application/json: { schema: { $ref: '#/components/schemas/DayCloseList' } } }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: createDayClose
-      summary: Record the counted cash, and any difference as a `cash_variance` entry
-      description: |
-        `expected_cash` is the figure that the member saw. If the balance has changed since, the
-        request is refused with `invalid_state`, so that no unseen difference is recorded.
-      tags: [cash]
-      x-access: [expenses]
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateDayCloseRequest' } }
-      responses:
-        '200':
-          description: A repeat. The day close of the first request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/DayClose' } } }
-        '201':
-          description: The new day close.
-          content: { application/json: { schema: { $ref: '#/components/schemas/DayClose' } } }
-        default: { $ref: '#/components/responses/Error' }
-
+  # Catalog
   /products:
     get:
       operationId: listProducts
@@ -625,89 +639,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/StockAdjustment' } } }
         default: { $ref: '#/components/responses/Error' }
 
-  /auth/reset-code:
-    post:
-      operationId: sendResetCode
-      summary: Mail a password reset code
-      tags: [accounts]
-      x-access: public
-      security: []
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/SendResetCodeRequest' } } }
-      responses:
-        '204':
-          description: The same whether or not the account exists or has an e-mail address.
-        default: { $ref: '#/components/responses/Error' }
-  /auth/reset-password:
-    post:
-      operationId: resetPassword
-      summary: Set a new password with a reset code, revoking every earlier token
-      tags: [accounts]
-      x-access: public
-      security: []
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/ResetPasswordRequest' } } }
-      responses:
-        '200':
-          description: A new session. A wrong code and an unknown account both give 400.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /me/password:
-    post:
-      operationId: changePassword
-      summary: Change the caller's password, revoking their other sessions
-      tags: [accounts]
-      x-access: user
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/ChangePasswordRequest' } } }
-      responses:
-        '204':
-          description: The password has changed.
-        default: { $ref: '#/components/responses/Error' }
-  /me/recovery-email:
-    put:
-      operationId: setRecoveryEmail
-      summary: Set the address to which reset codes are sent
-      tags: [accounts]
-      x-access: user
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/SetRecoveryEmailRequest' } } }
-      responses:
-        '200':
-          description: The user.
-          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /me/delete:
-    post:
-      operationId: deleteAccount
-      summary: Anonymize the caller's account and, for an owner, delete the business
-      tags: [accounts]
-      x-access: user
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteAccountRequest' } } }
-      responses:
-        '204':
-          description: The account is gone. An owner gets 409 without `delete_business`.
-        default: { $ref: '#/components/responses/Error' }
-  /staff/{id}/reset-code:
-    post:
-      operationId: issueResetCode
-      summary: Issue a password reset code for an active member
-      tags: [staff]
-      x-access: owner
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      responses:
-        '201':
-          description: The code, which replaces any earlier one.
-          content: { application/json: { schema: { $ref: '#/components/schemas/IssuedResetCode' } } }
-        default: { $ref: '#/components/responses/Error' }
-
+  # Customers
   /customers:
     get:
       operationId: listCustomers
@@ -793,92 +725,351 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/CustomerChanges' } }
         default: { $ref: '#/components/responses/Error' }
 
-  /product-imports:
+  # Sales
+  /orders:
     post:
-      operationId: importProducts
-      summary: Preview or import products and opening stock from a CSV or XLSX file
-      description: >-
-        Products are matched by code, so a repeat changes nothing. Quantities need `stocktake` and
-        costs need `view_cost`. A refusal of the whole file names its cause in `details[0].field`:
-        `file.format`, `file.encoding`, `file.size`, `file.row_count`, `file.column_count`,
-        `file.variant_count`, `file.content` (no rows) or `file.rows[N]` (an unclosed quote in row N).
-      tags: [data]
-      x-access: [edit_products]
-      x-max-body-bytes: 21037056
+      operationId: createOrder
+      summary: Record a sale
+      tags: [orders]
+      x-access: member
       requestBody:
         required: true
-        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/ProductImportUpload' } } }
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateOrderRequest' } }
       responses:
-        '200':
-          description: The preview of a dry run.
-          content: { application/json: { schema: { $ref: '#/components/schemas/ProductImport' } } }
         '201':
-          description: What was imported.
-          content: { application/json: { schema: { $ref: '#/components/schemas/ProductImport' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /customer-imports:
-    post:
-      operationId: importCustomers
-      summary: Preview or import customers and opening balances from a CSV or XLSX file
-      description: >-
-        Customers are matched by phone number and name, so a repeat changes nothing. Balances and
-        credit limits need the owner or manager role. A file is refused as in `/product-imports`.
-      tags: [data]
-      x-access: [edit_products]
-      x-max-body-bytes: 21037056
-      requestBody:
-        required: true
-        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/CustomerImportUpload' } } }
-      responses:
+          description: The new order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
         '200':
-          description: The preview of a dry run.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerImport' } } }
-        '201':
-          description: What was imported.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerImport' } } }
+          description: A repeat of an accepted request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
         default: { $ref: '#/components/responses/Error' }
-  /import-templates:
     get:
-      operationId: getImportTemplate
-      summary: Download an empty XLSX file to fill in, with an example on its second sheet
-      tags: [data]
-      x-access: [edit_products]
-      parameters:
-        - { name: kind, in: query, required: true, schema: { type: string, enum: [products, customers] } }
-        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
-      responses:
-        '200':
-          description: The workbook.
-          content:
-            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
-              schema: { type: string, format: binary }
-        default: { $ref: '#/components/responses/Error' }
-  /exports:
-    get:
-      operationId: exportData
-      summary: Download one kind of data as XLSX
+      operationId: listOrders
+      summary: List orders, newest first
       description: >-
-        The dates apply to orders, the cash journal and expenses. Customers belong to the business,
-        so every store gives the same list. Costs are absent without `view_cost`.
-      tags: [data]
-      x-access: [view_reports]
+        `search` finds an order number with or without its prefix, a short reference (the first 8
+        digits of `client_uuid`), or part of a product's code or name.
+      tags: [orders]
+      x-access: member
       parameters:
-        - name: kind
-          in: query
-          required: true
-          schema: { type: string, enum: [products, customers, orders, cash_journal, expenses] }
-        - $ref: '#/components/parameters/Store'
+        - $ref: '#/components/parameters/OptionalStore'
         - $ref: '#/components/parameters/OptionalStartDate'
         - $ref: '#/components/parameters/OptionalEndDate'
-        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+        - { name: customer, in: query, schema: { type: string, format: uuid } }
+        - { name: clerk, in: query, schema: { type: string, format: uuid } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/OrderStatus' } }
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: The workbook.
-          content:
-            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
-              schema: { type: string, format: binary }
+          description: One page of orders.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}:
+    get:
+      operationId: getOrder
+      summary: Read an order
+      tags: [orders]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/payments:
+    post:
+      operationId: addOrderPayment
+      summary: Take a payment for an order
+      tags: [orders]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/AddOrderPaymentRequest' } }
+      responses:
+        '201':
+          description: The order with the payment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        '200':
+          description: A repeat of an accepted request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/return-preview:
+    post:
+      operationId: previewReturn
+      summary: Calculate a return or an exchange without recording it
+      tags: [orders]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/PreviewReturnRequest' } }
+      responses:
+        '200':
+          description: How the value of the return would be settled.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ReturnPreview' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/returns:
+    post:
+      operationId: createReturn
+      summary: Return units of an order
+      description: >-
+        A return that refunds money on an earlier day's order needs `void_order`.
+      tags: [orders]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateReturnRequest' } }
+      responses:
+        '201':
+          description: The order with the return.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        '200':
+          description: A repeat of an accepted request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/exchanges:
+    post:
+      operationId: createExchange
+      summary: Return units and sell others in one transaction
+      description: >-
+        The new order has the store, customer and tier of the returned one. What the return would
+        refund pays for the new order first, so only the difference reaches the cash journal.
+      tags: [orders]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateExchangeRequest' } }
+      responses:
+        '201':
+          description: The new order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        '200':
+          description: A repeat of an accepted request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/void-preview:
+    get:
+      operationId: previewOrderVoid
+      summary: Calculate a void without recording it
+      tags: [orders]
+      x-access: [void_order]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: What the void would do.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VoidPreview' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/void:
+    post:
+      operationId: voidOrder
+      summary: Void an order
+      description: >-
+        Only the owner may void an order of an earlier day.
+      tags: [orders]
+      x-access: [void_order]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: false
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/VoidOrderRequest' } }
+      responses:
+        '200':
+          description: The voided order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/last-prices:
+    get:
+      operationId: listLastPrices
+      summary: List a customer's latest unit price for each product
+      tags: [orders]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: One item for each product on a non-voided order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LastPriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/payments:
+    post:
+      operationId: createDebtPayment
+      summary: Take a payment for a customer's oldest debts
+      tags: [payments]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateDebtPaymentRequest' } }
+      responses:
+        '201':
+          description: The new payment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+        '200':
+          description: A repeat of an accepted request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/write-offs:
+    post:
+      operationId: createWriteOff
+      summary: Write off a customer's oldest debts
+      tags: [payments]
+      x-access: owner
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateWriteOffRequest' } }
+      responses:
+        '201':
+          description: The write-off.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+        '200':
+          description: A repeat of an accepted request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /payments:
+    get:
+      operationId: listPayments
+      summary: List a customer's payments and write-offs, newest first
+      tags: [payments]
+      x-access: member
+      parameters:
+        - { name: customer, in: query, required: true, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of the payments in accessible stores.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PaymentPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      summary: Read a payment
+      tags: [payments]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The payment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /payments/{id}/void:
+    post:
+      operationId: voidPayment
+      summary: Void a payment and reopen what it settled
+      description: >-
+        Only the owner may void a write-off, or a payment of an earlier day.
+      tags: [payments]
+      x-access: [void_order]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: false
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/VoidPaymentRequest' } }
+      responses:
+        '200':
+          description: The voided payment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Statements
+  /customers/{id}/entries:
+    get:
+      operationId: listCustomerEntries
+      summary: List a customer's history, newest first, with the running balance
+      tags: [statements]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of entries.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/CustomerEntryList' } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/ageing:
+    get:
+      operationId: getCustomerAgeing
+      summary: Split a customer's balance by age
+      tags: [statements]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The balance by age, as of today.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DebtAgeing' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/statement:
+    get:
+      operationId: getCustomerStatement
+      summary: Get a customer's statement for a date range
+      description: Both dates are included, in the time zone of the business's first store.
+      tags: [statements]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+      responses:
+        '200':
+          description: The statement.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Statement' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /statements:
+    get:
+      operationId: listDebtorStatements
+      summary: List the statement of every customer who owes now, oldest debt first
+      tags: [statements]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of statements.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StatementList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/debts:
+    get:
+      operationId: getDebtSummary
+      summary: Sum what all customers owe the business, by age
+      tags: [statements]
+      x-access: [view_reports]
+      responses:
+        '200':
+          description: The summary as of today. Debts belong to the business, not to a store.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DebtSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Expenses
   /expenses:
     get:
       operationId: listExpenses
@@ -971,6 +1162,109 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/ExpenseCategoryList' } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Cash
+  /cash-entries:
+    get:
+      operationId: listCashEntries
+      summary: List a store's cash journal, newest first, with the running balance
+      description: With `method`, the running balance is that method's alone.
+      tags: [cash]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/Store'
+        - $ref: '#/components/parameters/OptionalStartDate'
+        - $ref: '#/components/parameters/OptionalEndDate'
+        - { name: method, in: query, schema: { $ref: '#/components/schemas/PaymentMethod' } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of entries.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CashEntryList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCashEntry
+      summary: Record money that is put in or taken out and is not trade
+      tags: [cash]
+      x-access: [expenses]
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateCashEntryRequest' } }
+      responses:
+        '200':
+          description: A repeat. The entry of the first request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CashEntry' } } }
+        '201':
+          description: The new entry.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CashEntry' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /cash-summary:
+    get:
+      operationId: getCashSummary
+      summary: Sum a store's cash journal over a date range
+      tags: [cash]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/Store'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - { name: method, in: query, schema: { $ref: '#/components/schemas/PaymentMethod' } }
+      responses:
+        '200':
+          description: The balances before and after the range, and the money that moved in it.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CashSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /cash-drawer:
+    get:
+      operationId: getCashDrawer
+      summary: Get the cash that a store's drawer should hold now
+      tags: [cash]
+      x-access: [expenses]
+      parameters:
+        - $ref: '#/components/parameters/Store'
+      responses:
+        '200':
+          description: The journal's balance for the method `cash`.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CashDrawer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /day-closes:
+    get:
+      operationId: listDayCloses
+      summary: List a store's day closes, newest first
+      tags: [cash]
+      x-access: [expenses]
+      parameters:
+        - $ref: '#/components/parameters/Store'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of day closes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DayCloseList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createDayClose
+      summary: Record the counted cash, and any difference as a `cash_variance` entry
+      description: |
+        `expected_cash` is the figure that the member saw. If the balance has changed since, the
+        request is refused with `invalid_state`, so that no unseen difference is recorded.
+      tags: [cash]
+      x-access: [expenses]
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateDayCloseRequest' } }
+      responses:
+        '200':
+          description: A repeat. The day close of the first request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DayClose' } } }
+        '201':
+          description: The new day close.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DayClose' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Purchasing
   /suppliers:
     get:
       operationId: listSuppliers
@@ -1297,614 +1591,134 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/RestockCount' } } }
         default: { $ref: '#/components/responses/Error' }
 
-  /reports/daily:
+  # Transfers
+  /transfers:
     get:
-      operationId: getDailyReport
-      summary: Report one day's sales and money
-      tags: [reports]
-      x-access: [view_reports]
+      operationId: listTransfers
+      summary: List transfers from or to a store, newest first
+      tags: [transfers]
+      x-access: [transfers]
       parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+        - { $ref: '#/components/parameters/OptionalStore' }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/TransferStatus' } }
+        - { name: direction, in: query, schema: { $ref: '#/components/schemas/TransferDirection' } }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
-          description: The figures for that calendar date in each store's time zone.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SalesReport' } } }
+          description: A page of transfers.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TransferList' } } }
         default: { $ref: '#/components/responses/Error' }
-  /reports/summary:
-    get:
-      operationId: getRangeReport
-      summary: Report the sales and money of a date range
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-      responses:
-        '200':
-          description: The figures for the range, which includes both dates.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SalesReport' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/trend:
-    get:
-      operationId: getSalesTrend
-      summary: Report net sales for each day or month of a range
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - { name: interval, in: query, schema: { $ref: '#/components/schemas/TrendInterval' } }
-      responses:
-        '200':
-          description: One point for each interval, oldest first, and at most 400.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SalesTrend' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/best-sellers:
-    get:
-      operationId: listBestSellers
-      summary: Rank products by units sold, then by revenue
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: The products with net sales in the range.
-          content: { application/json: { schema: { $ref: '#/components/schemas/BestSellerList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/variants:
-    get:
-      operationId: getVariantSales
-      summary: Report one product's units sold by colour and size
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - { name: product, in: query, required: true, schema: { type: string, format: uuid } }
-      responses:
-        '200':
-          description: The variants that were sold or returned in the range.
-          content: { application/json: { schema: { $ref: '#/components/schemas/VariantSalesReport' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/customers:
-    get:
-      operationId: listCustomerSales
-      summary: Rank customers by net sales
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: One item for each customer, and one for all walk-in orders.
-          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerSalesList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/clerks:
-    get:
-      operationId: getClerkSales
-      summary: Report each member's sales, price cuts, discounts, refunds and voids
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-      responses:
-        '200':
-          description: The members who did any of these in the range, highest sales first.
-          content: { application/json: { schema: { $ref: '#/components/schemas/ClerkSalesReport' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/stock-value:
-    get:
-      operationId: getStockValue
-      summary: Report current stock and its value at cost
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-      responses:
-        '200':
-          description: The totals. Stock in transit counts in them when `store` is absent.
-          content: { application/json: { schema: { $ref: '#/components/schemas/StockValueReport' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/negative-stock:
-    get:
-      operationId: listNegativeStock
-      summary: List the stock levels below zero
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: The levels, lowest first.
-          content: { application/json: { schema: { $ref: '#/components/schemas/NegativeStockList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/slow-stock:
-    get:
-      operationId: listSlowStock
-      summary: List products that are in stock and have not sold lately
-      tags: [reports]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - { name: day_count, in: query, required: true, schema: { type: integer, minimum: 1, maximum: 3660 } }
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: The products with no sale in the last `day_count` days, most stock first.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SlowStockList' } } }
-        default: { $ref: '#/components/responses/Error' }
-
-  /orders:
     post:
-      operationId: createOrder
-      summary: Record a sale
-      tags: [orders]
-      x-access: member
+      operationId: createTransfer
+      summary: Create a transfer as a draft or already sent, with access to the source
+      description: >
+        The status `sent` moves stock, so it needs a `client_uuid`.
+      tags: [transfers]
+      x-access: [transfers]
       requestBody:
         required: true
         content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateOrderRequest' } }
+          application/json: { schema: { $ref: '#/components/schemas/CreateTransferRequest' } }
       responses:
         '201':
-          description: The new order.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         '200':
-          description: A repeat of an accepted request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+          description: A repeat of `client_uuid`.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         default: { $ref: '#/components/responses/Error' }
+  /transfers/incoming-count:
     get:
-      operationId: listOrders
-      summary: List orders, newest first
-      description: >-
-        `search` finds an order number with or without its prefix, a short reference (the first 8
-        digits of `client_uuid`), or part of a product's code or name.
-      tags: [orders]
-      x-access: member
+      operationId: countIncomingTransfers
+      summary: Count the sent transfers that a store has yet to receive
+      tags: [transfers]
+      x-access: [transfers]
       parameters:
-        - $ref: '#/components/parameters/OptionalStore'
-        - $ref: '#/components/parameters/OptionalStartDate'
-        - $ref: '#/components/parameters/OptionalEndDate'
-        - { name: customer, in: query, schema: { type: string, format: uuid } }
-        - { name: clerk, in: query, schema: { type: string, format: uuid } }
-        - { name: status, in: query, schema: { $ref: '#/components/schemas/OrderStatus' } }
-        - $ref: '#/components/parameters/Search'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
+        - { $ref: '#/components/parameters/OptionalStore' }
       responses:
         '200':
-          description: One page of orders.
-          content: { application/json: { schema: { $ref: '#/components/schemas/OrderPage' } } }
+          description: The count.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/IncomingTransferCount' } }
         default: { $ref: '#/components/responses/Error' }
-  /orders/{id}:
+  /transfers/{id}:
     get:
-      operationId: getOrder
-      summary: Read an order
-      tags: [orders]
-      x-access: member
+      operationId: getTransfer
+      summary: Get a transfer, with access to either store
+      tags: [transfers]
+      x-access: [transfers]
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - { $ref: '#/components/parameters/ID' }
       responses:
         '200':
-          description: The order.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /orders/{id}/payments:
-    post:
-      operationId: addOrderPayment
-      summary: Take a payment for an order
-      tags: [orders]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/AddOrderPaymentRequest' } }
-      responses:
-        '201':
-          description: The order with the payment.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        '200':
-          description: A repeat of an accepted request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /orders/{id}/return-preview:
-    post:
-      operationId: previewReturn
-      summary: Calculate a return or an exchange without recording it
-      tags: [orders]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/PreviewReturnRequest' } }
-      responses:
-        '200':
-          description: How the value of the return would be settled.
-          content: { application/json: { schema: { $ref: '#/components/schemas/ReturnPreview' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /orders/{id}/returns:
-    post:
-      operationId: createReturn
-      summary: Return units of an order
-      description: >-
-        A return that refunds money on an earlier day's order needs `void_order`.
-      tags: [orders]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateReturnRequest' } }
-      responses:
-        '201':
-          description: The order with the return.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        '200':
-          description: A repeat of an accepted request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /orders/{id}/exchanges:
-    post:
-      operationId: createExchange
-      summary: Return units and sell others in one transaction
-      description: >-
-        The new order has the store, customer and tier of the returned one. What the return would
-        refund pays for the new order first, so only the difference reaches the cash journal.
-      tags: [orders]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateExchangeRequest' } }
-      responses:
-        '201':
-          description: The new order.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        '200':
-          description: A repeat of an accepted request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /orders/{id}/void-preview:
-    get:
-      operationId: previewOrderVoid
-      summary: Calculate a void without recording it
-      tags: [orders]
-      x-access: [void_order]
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      responses:
-        '200':
-          description: What the void would do.
-          content: { application/json: { schema: { $ref: '#/components/schemas/VoidPreview' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /orders/{id}/void:
-    post:
-      operationId: voidOrder
-      summary: Void an order
-      description: >-
-        Only the owner may void an order of an earlier day.
-      tags: [orders]
-      x-access: [void_order]
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: false
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/VoidOrderRequest' } }
-      responses:
-        '200':
-          description: The voided order.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /customers/{id}/last-prices:
-    get:
-      operationId: listLastPrices
-      summary: List a customer's latest unit price for each product
-      tags: [orders]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      responses:
-        '200':
-          description: One item for each product on a non-voided order.
-          content: { application/json: { schema: { $ref: '#/components/schemas/LastPriceList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /customers/{id}/payments:
-    post:
-      operationId: createDebtPayment
-      summary: Take a payment for a customer's oldest debts
-      tags: [payments]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateDebtPaymentRequest' } }
-      responses:
-        '201':
-          description: The new payment.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
-        '200':
-          description: A repeat of an accepted request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /customers/{id}/write-offs:
-    post:
-      operationId: createWriteOff
-      summary: Write off a customer's oldest debts
-      tags: [payments]
-      x-access: owner
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateWriteOffRequest' } }
-      responses:
-        '201':
-          description: The write-off.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
-        '200':
-          description: A repeat of an accepted request.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /payments:
-    get:
-      operationId: listPayments
-      summary: List a customer's payments and write-offs, newest first
-      tags: [payments]
-      x-access: member
-      parameters:
-        - { name: customer, in: query, required: true, schema: { type: string, format: uuid } }
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: One page of the payments in accessible stores.
-          content: { application/json: { schema: { $ref: '#/components/schemas/PaymentPage' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /payments/{id}:
-    get:
-      operationId: getPayment
-      summary: Read a payment
-      tags: [payments]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      responses:
-        '200':
-          description: The payment.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /payments/{id}/void:
-    post:
-      operationId: voidPayment
-      summary: Void a payment and reopen what it settled
-      description: >-
-        Only the owner may void a write-off, or a payment of an earlier day.
-      tags: [payments]
-      x-access: [void_order]
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      requestBody:
-        required: false
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/VoidPaymentRequest' } }
-      responses:
-        '200':
-          description: The voided payment.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
-        default: { $ref: '#/components/responses/Error' }
-
-  /members:
-    get:
-      operationId: listMemberNames
-      summary: List the names of the business's members, for filters
-      tags: [staff]
-      x-access: member
-      responses:
-        '200':
-          description: Every member on one page.
-          content: { application/json: { schema: { $ref: '#/components/schemas/MemberNameList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /staff:
-    get:
-      operationId: listStaff
-      summary: List the members with their access
-      tags: [staff]
-      x-access: [manage_staff]
-      parameters:
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: The members, oldest first.
-          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMemberList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /staff/invite:
-    post:
-      operationId: createInvite
-      summary: Invite a person, replacing an earlier invite of theirs
-      tags: [staff]
-      x-access: [manage_staff]
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreateInviteRequest' } } }
-      responses:
-        '201':
-          description: The invite, with `invite_code` unless the code is sent by mail.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /staff/{id}:
-    get:
-      operationId: getStaffMember
-      summary: Get a member
-      tags: [staff]
-      x-access: [manage_staff]
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      responses:
-        '200':
-          description: The member.
-          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMember' } } }
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         default: { $ref: '#/components/responses/Error' }
     patch:
-      operationId: updateStaffMember
-      summary: Change a member's access, or deactivate or reactivate them
-      description: |
-        The caller cannot edit the owner, themselves, or anyone who has or would get a role,
-        permission or store that the caller lacks.
-      tags: [staff]
-      x-access: [manage_staff]
+      operationId: updateTransfer
+      summary: Change a draft, with access to the source
+      description: >
+        `lines` replaces every line.
+      tags: [transfers]
+      x-access: [transfers]
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - { $ref: '#/components/parameters/ID' }
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateStaffMemberRequest' } } }
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/UpdateTransferRequest' } }
       responses:
         '200':
-          description: The member.
-          content: { application/json: { schema: { $ref: '#/components/schemas/StaffMember' } } }
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         default: { $ref: '#/components/responses/Error' }
-  /invites:
-    get:
-      operationId: listInvites
-      summary: List the invites that have not been accepted
-      tags: [staff]
-      x-access: [manage_staff]
-      parameters:
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: The invites, newest first, without their codes.
-          content: { application/json: { schema: { $ref: '#/components/schemas/InviteList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /invites/accept:
+  /transfers/{id}/send:
     post:
-      operationId: acceptInvite
-      summary: Join a business with an invite code
-      tags: [staff]
-      x-access: user
+      operationId: sendTransfer
+      summary: Take a draft's units out of the source store
+      tags: [transfers]
+      x-access: [transfers]
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/receive:
+    post:
+      operationId: receiveTransfer
+      summary: Add a sent transfer's units to the destination store
+      description: >
+        A line that the request does not name arrives in full. What is missing is the shortage.
+      tags: [transfers]
+      x-access: [transfers]
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
       requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/AcceptInviteRequest' } } }
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ReceiveTransferRequest' } }
       responses:
         '200':
-          description: The membership. A wrong, expired or void code gives 400.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         default: { $ref: '#/components/responses/Error' }
-  /invites/{id}:
-    delete:
-      operationId: revokeInvite
-      summary: Revoke an invite
-      tags: [staff]
-      x-access: [manage_staff]
+  /transfers/{id}/cancel:
+    post:
+      operationId: cancelTransfer
+      summary: Cancel a draft, with access to the source
+      tags: [transfers]
+      x-access: [transfers]
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - { $ref: '#/components/parameters/ID' }
       responses:
-        '204':
-          description: The code no longer works.
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         default: { $ref: '#/components/responses/Error' }
 
-  /customers/{id}/entries:
-    get:
-      operationId: listCustomerEntries
-      summary: List a customer's history, newest first, with the running balance
-      tags: [statements]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: One page of entries.
-          content:
-            application/json: { schema: { $ref: '#/components/schemas/CustomerEntryList' } }
-        default: { $ref: '#/components/responses/Error' }
-  /customers/{id}/ageing:
-    get:
-      operationId: getCustomerAgeing
-      summary: Split a customer's balance by age
-      tags: [statements]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-      responses:
-        '200':
-          description: The balance by age, as of today.
-          content: { application/json: { schema: { $ref: '#/components/schemas/DebtAgeing' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /customers/{id}/statement:
-    get:
-      operationId: getCustomerStatement
-      summary: Get a customer's statement for a date range
-      description: Both dates are included, in the time zone of the business's first store.
-      tags: [statements]
-      x-access: member
-      parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-      responses:
-        '200':
-          description: The statement.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Statement' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /statements:
-    get:
-      operationId: listDebtorStatements
-      summary: List the statement of every customer who owes now, oldest debt first
-      tags: [statements]
-      x-access: [view_reports]
-      parameters:
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: One page of statements.
-          content: { application/json: { schema: { $ref: '#/components/schemas/StatementList' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /reports/debts:
-    get:
-      operationId: getDebtSummary
-      summary: Sum what all customers owe the business, by age
-      tags: [statements]
-      x-access: [view_reports]
-      responses:
-        '200':
-          description: The summary as of today. Debts belong to the business, not to a store.
-          content: { application/json: { schema: { $ref: '#/components/schemas/DebtSummary' } } }
-        default: { $ref: '#/components/responses/Error' }
-
+  # Stocktakes
   /stocktakes:
     get:
       operationId: listStocktakes
@@ -2061,130 +1875,331 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Stocktake' } } }
         default: { $ref: '#/components/responses/Error' }
 
-  /transfers:
+  # Reports
+  /reports/daily:
     get:
-      operationId: listTransfers
-      summary: List transfers from or to a store, newest first
-      tags: [transfers]
-      x-access: [transfers]
+      operationId: getDailyReport
+      summary: Report one day's sales and money
+      tags: [reports]
+      x-access: [view_reports]
       parameters:
-        - { $ref: '#/components/parameters/OptionalStore' }
-        - { name: status, in: query, schema: { $ref: '#/components/schemas/TransferStatus' } }
-        - { name: direction, in: query, schema: { $ref: '#/components/schemas/TransferDirection' } }
-        - { $ref: '#/components/parameters/Limit' }
-        - { $ref: '#/components/parameters/Cursor' }
+        - $ref: '#/components/parameters/OptionalStore'
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
       responses:
         '200':
-          description: A page of transfers.
-          content: { application/json: { schema: { $ref: '#/components/schemas/TransferList' } } }
+          description: The figures for that calendar date in each store's time zone.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SalesReport' } } }
         default: { $ref: '#/components/responses/Error' }
+  /reports/summary:
+    get:
+      operationId: getRangeReport
+      summary: Report the sales and money of a date range
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+      responses:
+        '200':
+          description: The figures for the range, which includes both dates.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SalesReport' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/trend:
+    get:
+      operationId: getSalesTrend
+      summary: Report net sales for each day or month of a range
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - { name: interval, in: query, schema: { $ref: '#/components/schemas/TrendInterval' } }
+      responses:
+        '200':
+          description: One point for each interval, oldest first, and at most 400.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SalesTrend' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/best-sellers:
+    get:
+      operationId: listBestSellers
+      summary: Rank products by units sold, then by revenue
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The products with net sales in the range.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BestSellerList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/variants:
+    get:
+      operationId: getVariantSales
+      summary: Report one product's units sold by colour and size
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - { name: product, in: query, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The variants that were sold or returned in the range.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VariantSalesReport' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/customers:
+    get:
+      operationId: listCustomerSales
+      summary: Rank customers by net sales
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One item for each customer, and one for all walk-in orders.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerSalesList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/clerks:
+    get:
+      operationId: getClerkSales
+      summary: Report each member's sales, price cuts, discounts, refunds and voids
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+      responses:
+        '200':
+          description: The members who did any of these in the range, highest sales first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClerkSalesReport' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/stock-value:
+    get:
+      operationId: getStockValue
+      summary: Report current stock and its value at cost
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+      responses:
+        '200':
+          description: The totals. Stock in transit counts in them when `store` is absent.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockValueReport' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/negative-stock:
+    get:
+      operationId: listNegativeStock
+      summary: List the stock levels below zero
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The levels, lowest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NegativeStockList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/slow-stock:
+    get:
+      operationId: listSlowStock
+      summary: List products that are in stock and have not sold lately
+      tags: [reports]
+      x-access: [view_reports]
+      parameters:
+        - $ref: '#/components/parameters/OptionalStore'
+        - { name: day_count, in: query, required: true, schema: { type: integer, minimum: 1, maximum: 3660 } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The products with no sale in the last `day_count` days, most stock first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SlowStockList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Credentials
+  /auth/reset-code:
     post:
-      operationId: createTransfer
-      summary: Create a transfer as a draft or already sent, with access to the source
-      description: >
-        The status `sent` moves stock, so it needs a `client_uuid`.
-      tags: [transfers]
-      x-access: [transfers]
+      operationId: sendResetCode
+      summary: Mail a password reset code
+      tags: [accounts]
+      x-access: public
+      security: []
       requestBody:
         required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/CreateTransferRequest' } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/SendResetCodeRequest' } } }
+      responses:
+        '204':
+          description: The same whether or not the account exists or has an e-mail address.
+        default: { $ref: '#/components/responses/Error' }
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with a reset code, revoking every earlier token
+      tags: [accounts]
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResetPasswordRequest' } } }
+      responses:
+        '200':
+          description: A new session. A wrong code and an unknown account both give 400.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Change the caller's password, revoking their other sessions
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ChangePasswordRequest' } } }
+      responses:
+        '204':
+          description: The password has changed.
+        default: { $ref: '#/components/responses/Error' }
+  /me/recovery-email:
+    put:
+      operationId: setRecoveryEmail
+      summary: Set the address to which reset codes are sent
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SetRecoveryEmailRequest' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/delete:
+    post:
+      operationId: deleteAccount
+      summary: Anonymize the caller's account and, for an owner, delete the business
+      tags: [accounts]
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteAccountRequest' } } }
+      responses:
+        '204':
+          description: The account is gone. An owner gets 409 without `delete_business`.
+        default: { $ref: '#/components/responses/Error' }
+  /staff/{id}/reset-code:
+    post:
+      operationId: issueResetCode
+      summary: Issue a password reset code for an active member
+      tags: [staff]
+      x-access: owner
+      parameters:
+        - $ref: '#/components/parameters/ID'
       responses:
         '201':
-          description: The transfer.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
-        '200':
-          description: A repeat of `client_uuid`.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+          description: The code, which replaces any earlier one.
+          content: { application/json: { schema: { $ref: '#/components/schemas/IssuedResetCode' } } }
         default: { $ref: '#/components/responses/Error' }
-  /transfers/incoming-count:
-    get:
-      operationId: countIncomingTransfers
-      summary: Count the sent transfers that a store has yet to receive
-      tags: [transfers]
-      x-access: [transfers]
-      parameters:
-        - { $ref: '#/components/parameters/OptionalStore' }
-      responses:
-        '200':
-          description: The count.
-          content:
-            application/json: { schema: { $ref: '#/components/schemas/IncomingTransferCount' } }
-        default: { $ref: '#/components/responses/Error' }
-  /transfers/{id}:
-    get:
-      operationId: getTransfer
-      summary: Get a transfer, with access to either store
-      tags: [transfers]
-      x-access: [transfers]
-      parameters:
-        - { $ref: '#/components/parameters/ID' }
-      responses:
-        '200':
-          description: The transfer.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
-        default: { $ref: '#/components/responses/Error' }
-    patch:
-      operationId: updateTransfer
-      summary: Change a draft, with access to the source
-      description: >
-        `lines` replaces every line.
-      tags: [transfers]
-      x-access: [transfers]
-      parameters:
-        - { $ref: '#/components/parameters/ID' }
+
+  # Data
+  /product-imports:
+    post:
+      operationId: importProducts
+      summary: Preview or import products and opening stock from a CSV or XLSX file
+      description: >-
+        Products are matched by code, so a repeat changes nothing. Quantities need `stocktake` and
+        costs need `view_cost`. A refusal of the whole file names its cause in `details[0].field`:
+        `file.format`, `file.encoding`, `file.size`, `file.row_count`, `file.column_count`,
+        `file.variant_count`, `file.content` (no rows) or `file.rows[N]` (an unclosed quote in row N).
+      tags: [data]
+      x-access: [edit_products]
+      x-max-body-bytes: 21037056
       requestBody:
         required: true
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/UpdateTransferRequest' } }
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/ProductImportUpload' } } }
       responses:
         '200':
-          description: The transfer.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+          description: The preview of a dry run.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductImport' } } }
+        '201':
+          description: What was imported.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductImport' } } }
         default: { $ref: '#/components/responses/Error' }
-  /transfers/{id}/send:
+  /customer-imports:
     post:
-      operationId: sendTransfer
-      summary: Take a draft's units out of the source store
-      tags: [transfers]
-      x-access: [transfers]
-      parameters:
-        - { $ref: '#/components/parameters/ID' }
-      responses:
-        '200':
-          description: The transfer.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
-        default: { $ref: '#/components/responses/Error' }
-  /transfers/{id}/receive:
-    post:
-      operationId: receiveTransfer
-      summary: Add a sent transfer's units to the destination store
-      description: >
-        A line that the request does not name arrives in full. What is missing is the shortage.
-      tags: [transfers]
-      x-access: [transfers]
-      parameters:
-        - { $ref: '#/components/parameters/ID' }
+      operationId: importCustomers
+      summary: Preview or import customers and opening balances from a CSV or XLSX file
+      description: >-
+        Customers are matched by phone number and name, so a repeat changes nothing. Balances and
+        credit limits need the owner or manager role. A file is refused as in `/product-imports`.
+      tags: [data]
+      x-access: [edit_products]
+      x-max-body-bytes: 21037056
       requestBody:
-        content:
-          application/json: { schema: { $ref: '#/components/schemas/ReceiveTransferRequest' } }
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/CustomerImportUpload' } } }
       responses:
         '200':
-          description: The transfer.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+          description: The preview of a dry run.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerImport' } } }
+        '201':
+          description: What was imported.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerImport' } } }
         default: { $ref: '#/components/responses/Error' }
-  /transfers/{id}/cancel:
-    post:
-      operationId: cancelTransfer
-      summary: Cancel a draft, with access to the source
-      tags: [transfers]
-      x-access: [transfers]
+  /import-templates:
+    get:
+      operationId: getImportTemplate
+      summary: Download an empty XLSX file to fill in, with an example on its second sheet
+      tags: [data]
+      x-access: [edit_products]
       parameters:
-        - { $ref: '#/components/parameters/ID' }
+        - { name: kind, in: query, required: true, schema: { type: string, enum: [products, customers] } }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
       responses:
         '200':
-          description: The transfer.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+          description: The workbook.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /exports:
+    get:
+      operationId: exportData
+      summary: Download one kind of data as XLSX
+      description: >-
+        The dates apply to orders, the cash journal and expenses. Customers belong to the business,
+        so every store gives the same list. Costs are absent without `view_cost`.
+      tags: [data]
+      x-access: [view_reports]
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema: { type: string, enum: [products, customers, orders, cash_journal, expenses] }
+        - $ref: '#/components/parameters/Store'
+        - $ref: '#/components/parameters/OptionalStartDate'
+        - $ref: '#/components/parameters/OptionalEndDate'
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The workbook.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
 
 components:
@@ -2359,6 +2374,7 @@ components:
       properties:
         error: { $ref: '#/components/schemas/Error' }
 
+    # Accounts
     SignUpRequest:
       type: object
       required: [login_identifier, password]
@@ -2516,6 +2532,117 @@ components:
         receipt_header: { type: string, maxLength: 500 }
         receipt_footer: { type: string, maxLength: 500 }
 
+    # Staff
+    StaffRole: { type: string, enum: [manager, clerk] }
+    MemberName:
+      type: object
+      required: [id, name, active]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        active: { type: boolean }
+    MemberNameList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MemberName' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    StaffMember:
+      type: object
+      required:
+        - id
+        - business_id
+        - user_id
+        - name
+        - login_identifier
+        - role
+        - store_ids
+        - permissions
+        - active
+        - is_editable
+        - last_synced_at
+      properties:
+        id: { type: string, format: uuid }
+        business_id: { type: string, format: uuid }
+        user_id: { type: string, format: uuid }
+        name: { type: string }
+        login_identifier: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        store_ids: { type: array, items: { type: string, format: uuid } }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        active: { type: boolean }
+        is_editable: { type: boolean, description: Whether the caller may edit this member. }
+        last_synced_at:
+          description: The time of the member's latest request, to within a minute.
+          type: string
+          format: date-time
+    StaffMemberList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StaffMember' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    UpdateStaffMemberRequest:
+      type: object
+      properties:
+        role: { $ref: '#/components/schemas/StaffRole' }
+        store_ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items: { type: string, format: uuid }
+        permissions:
+          type: array
+          maxItems: 9
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Permission' }
+        active: { type: boolean }
+    CreateInviteRequest:
+      type: object
+      required: [login_identifier, role, store_ids]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        region: { $ref: '#/components/schemas/Region' }
+        language: { $ref: '#/components/schemas/Language' }
+        role: { $ref: '#/components/schemas/StaffRole' }
+        store_ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items: { type: string, format: uuid }
+        permissions:
+          description: Defaults to all but `manage_staff` for a manager, and none for a clerk.
+          type: array
+          maxItems: 9
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Permission' }
+    Invite:
+      type: object
+      required: [id, login_identifier, role, store_ids, permissions, expires_at, is_expired]
+      properties:
+        id: { type: string, format: uuid }
+        login_identifier: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        store_ids: { type: array, items: { type: string, format: uuid } }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        expires_at: { type: string, format: date-time }
+        is_expired: { type: boolean, description: Also true after 5 failed attempts. }
+        invite_code: { type: string }
+    InviteList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    AcceptInviteRequest:
+      type: object
+      required: [invite_code]
+      properties:
+        invite_code: { type: string, minLength: 1, maxLength: 40 }
+
+    # Audit
     AuditEntry:
       type: object
       required: [id, action, ref_type, ref_id, details, occurred_at, created_by, created_by_name]
@@ -2588,91 +2715,7 @@ components:
         text: { type: string }
         created_at: { type: string, format: date-time }
 
-    CashEntry:
-      description: '`amount` is negative for money that left. `running_balance` is set in the journal.'
-      type: object
-      required:
-        [id, store_id, amount, kind, method, ref_type, ref_id, note, occurred_at, date, created_at, created_by, created_by_name]
-      properties:
-        id: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        amount: { $ref: '#/components/schemas/Money' }
-        running_balance: { $ref: '#/components/schemas/Money' }
-        kind: { $ref: '#/components/schemas/CashEntryKind' }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        ref_type: { $ref: '#/components/schemas/DocumentType' }
-        ref_id: { type: string, format: uuid }
-        order_number: { type: string }
-        counterparty_name: { type: string, description: The customer or the supplier. }
-        expense_category: { type: string }
-        note: { type: string }
-        occurred_at: { type: string, format: date-time }
-        date: { type: string, format: date, description: In the store's time zone. }
-        created_at: { type: string, format: date-time }
-        created_by: { type: string, format: uuid }
-        created_by_name: { type: string }
-    CashEntryList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/CashEntry' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    CashSummary:
-      description: closing_balance = opening_balance + money_in - money_out.
-      type: object
-      required: [opening_balance, money_in, money_out, closing_balance]
-      properties:
-        opening_balance: { $ref: '#/components/schemas/Money' }
-        money_in: { $ref: '#/components/schemas/Money' }
-        money_out: { $ref: '#/components/schemas/Money' }
-        closing_balance: { $ref: '#/components/schemas/Money' }
-    ManualCashEntryKind: { type: string, enum: [cash_in, cash_out] }
-    CreateCashEntryRequest:
-      type: object
-      required: [client_uuid, store_id, kind, amount, method]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        kind: { $ref: '#/components/schemas/ManualCashEntryKind' }
-        amount: { $ref: '#/components/schemas/PositiveAmount' }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string, maxLength: 1000 }
-    CashDrawer:
-      type: object
-      required: [expected_cash]
-      properties:
-        expected_cash: { $ref: '#/components/schemas/Money' }
-    DayClose:
-      description: variance = counted_cash - expected_cash.
-      type: object
-      required:
-        [id, store_id, expected_cash, counted_cash, variance, note, created_at, created_by, created_by_name]
-      properties:
-        id: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        expected_cash: { $ref: '#/components/schemas/Money' }
-        counted_cash: { $ref: '#/components/schemas/Money' }
-        variance: { $ref: '#/components/schemas/Money' }
-        note: { type: string }
-        created_at: { type: string, format: date-time }
-        created_by: { type: string, format: uuid }
-        created_by_name: { type: string }
-    DayCloseList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/DayClose' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    CreateDayCloseRequest:
-      type: object
-      required: [client_uuid, store_id, counted_cash]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        counted_cash: { $ref: '#/components/schemas/Amount' }
-        expected_cash: { $ref: '#/components/schemas/Money' }
-        note: { type: string, maxLength: 1000 }
-
+    # Catalog
     Product:
       type: object
       required:
@@ -2951,46 +2994,7 @@ components:
         id: { type: string, format: uuid }
         items: { type: array, items: { $ref: '#/components/schemas/StockMove' } }
 
-    SendResetCodeRequest:
-      type: object
-      required: [login_identifier]
-      properties:
-        login_identifier: { type: string, minLength: 1, maxLength: 254 }
-        region: { $ref: '#/components/schemas/Region' }
-        language: { $ref: '#/components/schemas/Language' }
-    ResetPasswordRequest:
-      type: object
-      required: [login_identifier, reset_code, new_password]
-      properties:
-        login_identifier: { type: string, minLength: 1, maxLength: 254 }
-        region: { $ref: '#/components/schemas/Region' }
-        reset_code: { type: string, minLength: 1, maxLength: 40 }
-        new_password: { type: string, minLength: 8, maxLength: 72 }
-    ChangePasswordRequest:
-      type: object
-      required: [password, new_password]
-      properties:
-        password: { type: string, maxLength: 1000 }
-        new_password: { type: string, minLength: 8, maxLength: 72 }
-    SetRecoveryEmailRequest:
-      type: object
-      required: [password, recovery_email]
-      properties:
-        password: { type: string, maxLength: 1000 }
-        recovery_email: { type: string, maxLength: 254, description: Empty removes the address. }
-    DeleteAccountRequest:
-      type: object
-      required: [password]
-      properties:
-        password: { type: string, maxLength: 1000 }
-        delete_business: { type: boolean }
-    IssuedResetCode:
-      type: object
-      required: [reset_code, expires_at]
-      properties:
-        reset_code: { type: string }
-        expires_at: { type: string, format: date-time }
-
+    # Customers
     Customer:
       type: object
       required: [id, name, tier, note, balance, opening_balance, opening_balance_paid, created_at]
@@ -3056,722 +3060,7 @@ components:
         opening_balance: { $ref: '#/components/schemas/Amount' }
         opening_balance_date: { type: string, format: date }
 
-    ColumnMapping:
-      description: >-
-        A JSON object from a column's index (counted from 0) or header to an ImportField, such as
-        `{"2": "color", "Remarks": "ignored"}`. Other columns keep their detected field.
-      type: string
-      maxLength: 20000
-    ProductImportUpload:
-      type: object
-      required: [file, store_id]
-      properties:
-        file: { type: string, format: binary, description: 'At most 20 MB and 100,000 rows.' }
-        store_id: { type: string, format: uuid }
-        dry_run: { type: boolean }
-        column_mapping: { $ref: '#/components/schemas/ColumnMapping' }
-    CustomerImportUpload:
-      type: object
-      required: [file]
-      properties:
-        file: { type: string, format: binary, description: 'At most 20 MB and 100,000 rows.' }
-        dry_run: { type: boolean }
-        column_mapping: { $ref: '#/components/schemas/ColumnMapping' }
-    ImportField:
-      description: >-
-        What a column holds. `options` is several options in one cell, and `size_quantity` is the
-        stock of the size that the header names.
-      type: string
-      enum:
-        - ignored
-        - code
-        - parent_code
-        - name
-        - category
-        - color
-        - size
-        - other_option
-        - option_name
-        - option_value
-        - options
-        - barcode
-        - retail_price
-        - wholesale_price
-        - cost
-        - quantity
-        - size_quantity
-        - reorder_point
-        - archived
-        - phone
-        - tier
-        - opening_balance
-        - credit_limit
-        - note
-    ImportColumn:
-      type: object
-      required: [index, header, field, samples, is_forbidden]
-      properties:
-        index: { type: integer }
-        header: { type: string }
-        field: { $ref: '#/components/schemas/ImportField' }
-        samples: { type: array, items: { type: string } }
-        is_forbidden:
-          description: >-
-            The member may not set this field. A preview leaves the column out, and an import gives
-            403 unless `column_mapping` makes it `ignored`.
-          type: boolean
-    ImportLayout:
-      description: How the file was understood.
-      type: object
-      required: [header_row_number, row_count, columns, is_complete, ignored_sheet_names]
-      properties:
-        header_row_number: { type: integer }
-        row_count: { type: integer, description: Rows below the header that are not empty. }
-        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
-        is_complete:
-          description: A column holds the code or name. Without one, a preview is empty and an import gives 400.
-          type: boolean
-        ignored_sheet_names: { type: array, items: { type: string } }
-    RowErrorCode:
-      type: string
-      enum:
-        - summary_row
-        - extra_cells
-        - missing_code
-        - inherited_code
-        - missing_name
-        - missing_option
-        - unknown_variant
-        - duplicate_variant
-        - too_many_variants
-        - duplicate_barcode
-        - invalid_barcode
-        - scientific_notation
-        - text_too_long
-        - invalid_number
-        - ambiguous_number
-        - number_too_large
-        - negative_quantity
-        - fractional_quantity
-        - negative_amount
-        - rounded_amount
-        - missing_price
-        - price_differs
-        - text_differs
-        - unknown_value
-        - stock_changed
-        - duplicate_customer
-        - same_name
-        - balance_changed
-    RowError:
-      type: object
-      required: [row_number, code, value, is_skipped]
-      properties:
-        row_number: { type: integer, description: As a spreadsheet program shows it. }
-        code: { $ref: '#/components/schemas/RowErrorCode' }
-        field: { $ref: '#/components/schemas/ImportField' }
-        value: { type: string, description: The text that caused the error. }
-        used_value: { type: string, description: What is stored in its stead. }
-        is_skipped: { type: boolean, description: Nothing of the row is imported. }
-    RowErrorCount:
-      type: object
-      required: [code, count]
-      properties:
-        code: { $ref: '#/components/schemas/RowErrorCode' }
-        count: { type: integer }
-    RowErrors:
-      description: In row order; the first 1,000 of each code.
-      type: array
-      items: { $ref: '#/components/schemas/RowError' }
-    ProductImport:
-      type: object
-      required:
-        [layout, product_count, new_product_count, variant_count, unit_count, skipped_row_count, row_errors, row_error_counts]
-      properties:
-        layout: { $ref: '#/components/schemas/ImportLayout' }
-        product_count: { type: integer }
-        new_product_count: { type: integer }
-        variant_count: { type: integer, description: Those that the file lists. }
-        unit_count: { type: integer, description: The sum of the file's accepted quantities. }
-        skipped_row_count: { type: integer }
-        row_errors: { $ref: '#/components/schemas/RowErrors' }
-        row_error_counts: { type: array, items: { $ref: '#/components/schemas/RowErrorCount' } }
-    CustomerImport:
-      type: object
-      required:
-        [layout, customer_count, new_customer_count, balance_total, skipped_row_count, row_errors, row_error_counts]
-      properties:
-        layout: { $ref: '#/components/schemas/ImportLayout' }
-        customer_count: { type: integer }
-        new_customer_count: { type: integer }
-        balance_total: { $ref: '#/components/schemas/Money' }
-        skipped_row_count: { type: integer }
-        row_errors: { $ref: '#/components/schemas/RowErrors' }
-        row_error_counts: { type: array, items: { $ref: '#/components/schemas/RowErrorCount' } }
-
-    Expense:
-      type: object
-      required: [id, store_id, amount, category, date, method, note, created_at, created_by]
-      properties:
-        id: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        amount: { $ref: '#/components/schemas/Money' }
-        category: { type: string }
-        date: { type: string, format: date }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string }
-        created_at: { type: string, format: date-time }
-        created_by: { type: string, format: uuid }
-        deleted_at:
-          description: Set only when a repeated create finds its expense deleted.
-          type: string
-          format: date-time
-    ExpenseList:
-      description: '`total_amount` sums every page.'
-      type: object
-      required: [items, next_cursor, total_amount]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Expense' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-        total_amount: { $ref: '#/components/schemas/Money' }
-    ExpenseCategoryList:
-      type: object
-      required: [items]
-      properties:
-        items: { type: array, items: { type: string } }
-    CreateExpenseRequest:
-      type: object
-      required: [client_uuid, store_id, amount, category, date]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        amount: { $ref: '#/components/schemas/PositiveAmount' }
-        category: { type: string, minLength: 1, maxLength: 60 }
-        date: { type: string, format: date }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string, maxLength: 1000 }
-    UpdateExpenseRequest:
-      type: object
-      properties:
-        store_id: { type: string, format: uuid }
-        amount: { $ref: '#/components/schemas/PositiveAmount' }
-        category: { type: string, minLength: 1, maxLength: 60 }
-        date: { type: string, format: date }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string, maxLength: 1000 }
-
-    Supplier:
-      description: The amounts need `view_cost`. A negative balance is credit with the supplier.
-      type: object
-      required: [id, business_id, name, note, created_at]
-      properties:
-        id: { type: string, format: uuid }
-        business_id: { type: string, format: uuid }
-        name: { type: string }
-        phone: { type: string }
-        note: { type: string }
-        opening_balance: { $ref: '#/components/schemas/Money' }
-        balance: { $ref: '#/components/schemas/Money' }
-        created_at: { type: string, format: date-time }
-    SupplierList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Supplier' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    CreateSupplierRequest:
-      type: object
-      required: [name]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        name: { type: string, minLength: 1, maxLength: 100 }
-        phone: { type: string, maxLength: 40 }
-        note: { type: string, maxLength: 500 }
-        opening_balance: { $ref: '#/components/schemas/Amount' }
-    UpdateSupplierRequest:
-      type: object
-      properties:
-        name: { type: string, minLength: 1, maxLength: 100 }
-        phone: { type: string, maxLength: 40 }
-        note: { type: string, maxLength: 500 }
-        opening_balance: { $ref: '#/components/schemas/Amount' }
-    SupplierEntryKind: { type: string, enum: [receipt, return, payment] }
-    SupplierEntry:
-      description: A positive `amount`, which needs `view_cost`, raises the debt to the supplier.
-      type: object
-      required: [id, store_id, kind, unit_count, note, occurred_at, created_by_name]
-      properties:
-        id: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        kind: { $ref: '#/components/schemas/SupplierEntryKind' }
-        amount: { $ref: '#/components/schemas/Money' }
-        unit_count: { type: integer }
-        po_id: { type: string, format: uuid }
-        purchase_number: { type: string }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string }
-        occurred_at: { type: string, format: date-time }
-        created_by_name: { type: string }
-    SupplierEntryList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/SupplierEntry' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    CreateSupplierPaymentRequest:
-      type: object
-      required: [client_uuid, store_id, amount, method]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        amount: { $ref: '#/components/schemas/PositiveAmount' }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string, maxLength: 500 }
-    SupplierPayment:
-      type: object
-      required: [id, supplier_id, store_id, amount, method, note, created_at]
-      properties:
-        id: { type: string, format: uuid }
-        supplier_id: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        amount: { $ref: '#/components/schemas/Money' }
-        method: { $ref: '#/components/schemas/PaymentMethod' }
-        note: { type: string }
-        created_at: { type: string, format: date-time }
-    PurchaseStatus: { type: string, enum: [draft, ordered, partial, received, cancelled] }
-    InitialPurchaseStatus: { type: string, enum: [draft, ordered, received] }
-    PurchaseSummary:
-      description: The `total` needs `view_cost`. It values the ordered units, or the received ones once received.
-      type: object
-      required:
-        - id
-        - number
-        - store_id
-        - supplier_id
-        - supplier_name
-        - status
-        - created_at
-        - qty_ordered
-        - qty_received
-      properties:
-        id: { type: string, format: uuid }
-        number: { type: string }
-        store_id: { type: string, format: uuid }
-        supplier_id: { type: string, format: uuid }
-        supplier_name: { type: string }
-        status: { $ref: '#/components/schemas/PurchaseStatus' }
-        created_at: { type: string, format: date-time }
-        qty_ordered: { type: integer }
-        qty_received: { type: integer }
-        total: { $ref: '#/components/schemas/Money' }
-    PurchaseList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/PurchaseSummary' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    Purchase:
-      description: A PurchaseSummary with its lines, and its receipts and returns, newest first.
-      type: object
-      required:
-        - id
-        - number
-        - store_id
-        - supplier_id
-        - supplier_name
-        - status
-        - created_at
-        - qty_ordered
-        - qty_received
-        - qty_returned
-        - note
-        - created_by_name
-        - lines
-        - entries
-      properties:
-        id: { type: string, format: uuid }
-        number: { type: string }
-        store_id: { type: string, format: uuid }
-        supplier_id: { type: string, format: uuid }
-        supplier_name: { type: string }
-        status: { $ref: '#/components/schemas/PurchaseStatus' }
-        created_at: { type: string, format: date-time }
-        qty_ordered: { type: integer }
-        qty_received: { type: integer }
-        total: { $ref: '#/components/schemas/Money' }
-        qty_returned: { type: integer }
-        returned_amount: { $ref: '#/components/schemas/Money' }
-        note: { type: string }
-        ordered_at: { type: string, format: date-time }
-        created_by_name: { type: string }
-        lines: { type: array, items: { $ref: '#/components/schemas/PurchaseLine' } }
-        entries: { type: array, items: { $ref: '#/components/schemas/SupplierEntry' } }
-    PurchaseLine:
-      type: object
-      required:
-        - id
-        - po_id
-        - product_id
-        - product_code
-        - product_name
-        - variant_id
-        - color
-        - size
-        - qty_ordered
-        - qty_received
-        - qty_returned
-      properties:
-        id: { type: string, format: uuid }
-        po_id: { type: string, format: uuid }
-        product_id: { type: string, format: uuid }
-        product_code: { type: string }
-        product_name: { type: string }
-        variant_id: { type: string, format: uuid }
-        color: { type: string }
-        size: { type: string }
-        qty_ordered: { type: integer }
-        qty_received: { type: integer }
-        qty_returned: { type: integer }
-        unit_cost: { $ref: '#/components/schemas/Money' }
-    PurchaseLineRequest:
-      description: Without `unit_cost`, a new line takes the product's cost and an existing line keeps its own.
-      type: object
-      required: [id, variant_id, qty_ordered]
-      properties:
-        id: { type: string, format: uuid }
-        variant_id: { type: string, format: uuid }
-        qty_ordered: { $ref: '#/components/schemas/Quantity' }
-        unit_cost: { $ref: '#/components/schemas/Price' }
-    CreatePurchaseRequest:
-      type: object
-      required: [store_id, supplier_id, lines]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        store_id: { type: string, format: uuid }
-        supplier_id: { type: string, format: uuid }
-        lines:
-          type: array
-          minItems: 1
-          maxItems: 2500
-          x-binding: unique=ID
-          items: { $ref: '#/components/schemas/PurchaseLineRequest' }
-        note: { type: string, maxLength: 500 }
-        status: { $ref: '#/components/schemas/InitialPurchaseStatus' }
-        update_cost: { type: boolean }
-    UpdatePurchaseRequest:
-      type: object
-      properties:
-        supplier_id: { type: string, format: uuid }
-        lines:
-          type: array
-          minItems: 1
-          maxItems: 2500
-          x-binding: unique=ID
-          items: { $ref: '#/components/schemas/PurchaseLineRequest' }
-        note: { type: string, maxLength: 500 }
-    PurchaseLineQuantity:
-      type: object
-      required: [line_id, qty]
-      properties:
-        line_id: { type: string, format: uuid }
-        qty: { $ref: '#/components/schemas/Quantity' }
-    ReceivePurchaseRequest:
-      type: object
-      required: [client_uuid, lines]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        lines:
-          type: array
-          minItems: 1
-          maxItems: 2500
-          x-binding: unique=LineID
-          items: { $ref: '#/components/schemas/PurchaseLineQuantity' }
-        update_cost: { type: boolean }
-    ReturnPurchaseRequest:
-      type: object
-      required: [client_uuid, lines]
-      properties:
-        client_uuid: { type: string, format: uuid }
-        lines:
-          type: array
-          minItems: 1
-          maxItems: 2500
-          x-binding: unique=LineID
-          items: { $ref: '#/components/schemas/PurchaseLineQuantity' }
-        note: { type: string, maxLength: 500 }
-    ListProductCostsRequest:
-      type: object
-      required: [product_ids]
-      properties:
-        product_ids: { type: array, minItems: 1, maxItems: 2500, items: { type: string, format: uuid } }
-    ProductCost:
-      type: object
-      required: [product_id, cost]
-      properties:
-        product_id: { type: string, format: uuid }
-        cost: { $ref: '#/components/schemas/Money' }
-    ProductCostList:
-      type: object
-      required: [items]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/ProductCost' } }
-    CostOfferLine:
-      type: object
-      required: [variant_id, qty, unit_cost]
-      properties:
-        variant_id: { type: string, format: uuid }
-        qty: { $ref: '#/components/schemas/Quantity' }
-        unit_cost: { $ref: '#/components/schemas/Price' }
-    ListCostOffersRequest:
-      type: object
-      required: [lines]
-      properties:
-        lines:
-          type: array
-          minItems: 1
-          maxItems: 2500
-          items: { $ref: '#/components/schemas/CostOfferLine' }
-    CostOffer:
-      type: object
-      required: [product_id, product_code, product_name, current_cost, received_cost, average_cost]
-      properties:
-        product_id: { type: string, format: uuid }
-        product_code: { type: string }
-        product_name: { type: string }
-        current_cost: { $ref: '#/components/schemas/Money' }
-        received_cost: { $ref: '#/components/schemas/Money' }
-        average_cost: { $ref: '#/components/schemas/Money' }
-    CostOfferList:
-      type: object
-      required: [items]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/CostOffer' } }
-    RestockVariant:
-      type: object
-      required:
-        - variant_id
-        - color
-        - size
-        - qty
-        - reorder_point
-        - units_sold
-        - qty_on_order
-        - qty_in_transit
-        - suggested_qty
-      properties:
-        variant_id: { type: string, format: uuid }
-        color: { type: string }
-        size: { type: string }
-        qty: { type: integer }
-        reorder_point: { type: integer }
-        units_sold: { type: integer, description: Net of returns over the last 30 days. }
-        qty_on_order: { type: integer }
-        qty_in_transit: { type: integer }
-        suggested_qty:
-          type: integer
-          description: >
-            What brings stock, units on order and units in transit up to twice the reorder point,
-            or to `units_sold` if that is more.
-    RestockSuggestion:
-      type: object
-      required: [product_id, product_code, product_name, variants]
-      properties:
-        product_id: { type: string, format: uuid }
-        product_code: { type: string }
-        product_name: { type: string }
-        last_supplier_id: { type: string, format: uuid }
-        last_supplier_name: { type: string }
-        variants: { type: array, items: { $ref: '#/components/schemas/RestockVariant' } }
-    RestockSuggestionList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/RestockSuggestion' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    RestockCount:
-      type: object
-      required: [product_count, variant_count]
-      properties:
-        product_count: { type: integer }
-        variant_count: { type: integer }
-
-    AmountsByMethod:
-      type: object
-      required: [cash, transfer, card, other]
-      properties:
-        cash: { $ref: '#/components/schemas/Money' }
-        transfer: { $ref: '#/components/schemas/Money' }
-        card: { $ref: '#/components/schemas/Money' }
-        other: { $ref: '#/components/schemas/Money' }
-    SalesReport:
-      description: Sales are after discount and before returns. `gross_profit` needs view_cost.
-      type: object
-      required:
-        - sales_amount
-        - returns_amount
-        - net_sales
-        - order_count
-        - units_sold
-        - payments_amount
-        - payments_by_method
-        - sale_payments_amount
-        - debt_payments_amount
-        - refunds_amount
-        - expenses_amount
-        - supplier_payments_amount
-        - net_cash
-        - net_cash_by_method
-      properties:
-        sales_amount: { $ref: '#/components/schemas/Money' }
-        returns_amount: { $ref: '#/components/schemas/Money' }
-        net_sales: { $ref: '#/components/schemas/Money' }
-        order_count: { type: integer }
-        units_sold: { type: integer }
-        gross_profit: { $ref: '#/components/schemas/Money' }
-        payments_amount: { $ref: '#/components/schemas/Money' }
-        payments_by_method: { $ref: '#/components/schemas/AmountsByMethod' }
-        sale_payments_amount: { $ref: '#/components/schemas/Money' }
-        debt_payments_amount: { $ref: '#/components/schemas/Money' }
-        refunds_amount: { $ref: '#/components/schemas/Money' }
-        expenses_amount: { $ref: '#/components/schemas/Money' }
-        supplier_payments_amount: { $ref: '#/components/schemas/Money' }
-        net_cash: { $ref: '#/components/schemas/Money' }
-        net_cash_by_method: { $ref: '#/components/schemas/AmountsByMethod' }
-    TrendInterval: { type: string, enum: [day, month], default: day }
-    TrendPoint:
-      type: object
-      required: [start_date, end_date, net_sales]
-      properties:
-        start_date: { type: string, format: date }
-        end_date: { type: string, format: date }
-        net_sales: { $ref: '#/components/schemas/Money' }
-    SalesTrend:
-      type: object
-      required: [points]
-      properties:
-        points: { type: array, items: { $ref: '#/components/schemas/TrendPoint' } }
-    BestSeller:
-      type: object
-      required: [product_id, code, name, units_sold, revenue]
-      properties:
-        product_id: { type: string, format: uuid }
-        code: { type: string }
-        name: { type: string }
-        units_sold: { type: integer }
-        revenue: { $ref: '#/components/schemas/Money' }
-    BestSellerList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/BestSeller' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    VariantSales:
-      type: object
-      required: [variant_id, color, size, units_sold, revenue]
-      properties:
-        variant_id: { type: string, format: uuid }
-        color: { type: string }
-        size: { type: string }
-        units_sold: { type: integer }
-        revenue: { $ref: '#/components/schemas/Money' }
-    VariantSalesReport:
-      type: object
-      required: [variants]
-      properties:
-        variants: { type: array, items: { $ref: '#/components/schemas/VariantSales' } }
-    CustomerSales:
-      description: "`customer_id` and `name` are absent for walk-in orders."
-      type: object
-      required: [order_count, units_sold, net_sales]
-      properties:
-        customer_id: { type: string, format: uuid }
-        name: { type: string }
-        order_count: { type: integer }
-        units_sold: { type: integer }
-        net_sales: { $ref: '#/components/schemas/Money' }
-    CustomerSalesList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/CustomerSales' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    ClerkSales:
-      description: A return, refund or void counts for the member who made it, on its own day.
-      type: object
-      required:
-        - member_id
-        - name
-        - order_count
-        - sales_amount
-        - price_cuts_amount
-        - discounts_amount
-        - returns_amount
-        - refunds_amount
-        - void_count
-        - voids_amount
-      properties:
-        member_id: { type: string, format: uuid }
-        name: { type: string }
-        order_count: { type: integer }
-        sales_amount: { $ref: '#/components/schemas/Money' }
-        price_cuts_amount: { $ref: '#/components/schemas/Money' }
-        discounts_amount: { $ref: '#/components/schemas/Money' }
-        returns_amount: { $ref: '#/components/schemas/Money' }
-        refunds_amount: { $ref: '#/components/schemas/Money' }
-        void_count: { type: integer }
-        voids_amount: { $ref: '#/components/schemas/Money' }
-    ClerkSalesReport:
-      type: object
-      required: [clerks]
-      properties:
-        clerks: { type: array, items: { $ref: '#/components/schemas/ClerkSales' } }
-    StockValueReport:
-      description: Totals count positive stock only. The values need view_cost.
-      type: object
-      required: [unit_count, in_transit_unit_count, negative_variant_count, most_stocked_product_ids]
-      properties:
-        unit_count: { type: integer }
-        stock_value: { $ref: '#/components/schemas/Money' }
-        in_transit_unit_count: { type: integer }
-        in_transit_value: { $ref: '#/components/schemas/Money' }
-        negative_variant_count: { type: integer }
-        most_stocked_product_ids: { type: array, items: { type: string, format: uuid } }
-    NegativeStock:
-      type: object
-      required: [store_id, product_id, variant_id, code, name, color, size, qty]
-      properties:
-        store_id: { type: string, format: uuid }
-        product_id: { type: string, format: uuid }
-        variant_id: { type: string, format: uuid }
-        code: { type: string }
-        name: { type: string }
-        color: { type: string }
-        size: { type: string }
-        qty: { type: integer }
-    NegativeStockList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/NegativeStock' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    SlowStock:
-      description: "`last_sold_at` is absent for a product that never sold. `stock_value` needs view_cost."
-      type: object
-      required: [product_id, code, name, qty]
-      properties:
-        product_id: { type: string, format: uuid }
-        code: { type: string }
-        name: { type: string }
-        qty: { type: integer }
-        stock_value: { $ref: '#/components/schemas/Money' }
-        last_sold_at: { type: string, format: date-time }
-    SlowStockList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/SlowStock' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-
+    # Sales
     OrderStatus: { type: string, enum: [open, paid, voided] }
     PaymentKind: { type: string, enum: [sale, debt, write_off] }
     OrderLineRequest:
@@ -4198,115 +3487,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Payment' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
 
-    StaffRole: { type: string, enum: [manager, clerk] }
-    MemberName:
-      type: object
-      required: [id, name, active]
-      properties:
-        id: { type: string, format: uuid }
-        name: { type: string }
-        active: { type: boolean }
-    MemberNameList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/MemberName' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    StaffMember:
-      type: object
-      required:
-        - id
-        - business_id
-        - user_id
-        - name
-        - login_identifier
-        - role
-        - store_ids
-        - permissions
-        - active
-        - is_editable
-        - last_synced_at
-      properties:
-        id: { type: string, format: uuid }
-        business_id: { type: string, format: uuid }
-        user_id: { type: string, format: uuid }
-        name: { type: string }
-        login_identifier: { type: string }
-        role: { $ref: '#/components/schemas/Role' }
-        store_ids: { type: array, items: { type: string, format: uuid } }
-        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
-        active: { type: boolean }
-        is_editable: { type: boolean, description: Whether the caller may edit this member. }
-        last_synced_at:
-          description: The time of the member's latest request, to within a minute.
-          type: string
-          format: date-time
-    StaffMemberList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/StaffMember' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    UpdateStaffMemberRequest:
-      type: object
-      properties:
-        role: { $ref: '#/components/schemas/StaffRole' }
-        store_ids:
-          type: array
-          minItems: 1
-          maxItems: 100
-          uniqueItems: true
-          items: { type: string, format: uuid }
-        permissions:
-          type: array
-          maxItems: 9
-          uniqueItems: true
-          items: { $ref: '#/components/schemas/Permission' }
-        active: { type: boolean }
-    CreateInviteRequest:
-      type: object
-      required: [login_identifier, role, store_ids]
-      properties:
-        login_identifier: { type: string, minLength: 1, maxLength: 254 }
-        region: { $ref: '#/components/schemas/Region' }
-        language: { $ref: '#/components/schemas/Language' }
-        role: { $ref: '#/components/schemas/StaffRole' }
-        store_ids:
-          type: array
-          minItems: 1
-          maxItems: 100
-          uniqueItems: true
-          items: { type: string, format: uuid }
-        permissions:
-          description: Defaults to all but `manage_staff` for a manager, and none for a clerk.
-          type: array
-          maxItems: 9
-          uniqueItems: true
-          items: { $ref: '#/components/schemas/Permission' }
-    Invite:
-      type: object
-      required: [id, login_identifier, role, store_ids, permissions, expires_at, is_expired]
-      properties:
-        id: { type: string, format: uuid }
-        login_identifier: { type: string }
-        role: { $ref: '#/components/schemas/Role' }
-        store_ids: { type: array, items: { type: string, format: uuid } }
-        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
-        expires_at: { type: string, format: date-time }
-        is_expired: { type: boolean, description: Also true after 5 failed attempts. }
-        invite_code: { type: string }
-    InviteList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    AcceptInviteRequest:
-      type: object
-      required: [invite_code]
-      properties:
-        invite_code: { type: string, minLength: 1, maxLength: 40 }
-
+    # Statements
     CustomerEntry:
       type: object
       required: [id, kind, amount, running_balance, ref_type, ref_id, occurred_at, date]
@@ -4365,116 +3546,481 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Statement' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
 
-    StocktakeStatus: { type: string, enum: [counting, posted, cancelled] }
-    StocktakeScope: { type: string, enum: [all, category] }
-    CountResult: { type: string, enum: [different, matching, not_counted] }
-    Stocktake:
+    # Expenses
+    Expense:
       type: object
-      required:
-        - id
-        - store_id
-        - number
-        - scope
-        - status
-        - variant_count
-        - counted_count
-        - started_at
-        - started_by_name
+      required: [id, store_id, amount, category, date, method, note, created_at, created_by]
       properties:
         id: { type: string, format: uuid }
         store_id: { type: string, format: uuid }
-        number: { type: string }
-        scope: { $ref: '#/components/schemas/StocktakeScope' }
-        category: { type: string, description: Present when `scope` is `category`. }
-        status: { $ref: '#/components/schemas/StocktakeStatus' }
-        variant_count: { type: integer }
-        counted_count: { type: integer, description: The number of variants that have a count. }
-        difference_count: { type: integer, description: Present once posted. }
-        started_at: { type: string, format: date-time }
-        started_by_name: { type: string }
-        closed_at: { type: string, format: date-time }
-        closed_by_name: { type: string }
-    StocktakeList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Stocktake' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    StocktakeTotals:
-      description: >
-        `net_value` is the differences at cost, and needs view_cost.
-      type: object
-      required: [difference_count, matching_count, not_counted_count, missing_qty, extra_qty]
-      properties:
-        difference_count: { type: integer }
-        matching_count: { type: integer }
-        not_counted_count: { type: integer }
-        missing_qty: { type: integer }
-        extra_qty: { type: integer }
-        net_value: { $ref: '#/components/schemas/Money' }
-    StocktakeLine:
-      type: object
-      required:
-        [stocktake_id, variant_id, product_id, product_code, product_name, color, size, expected, counted]
-      properties:
-        stocktake_id: { type: string, format: uuid }
-        variant_id: { type: string, format: uuid }
-        product_id: { type: string, format: uuid }
-        product_code: { type: string }
-        product_name: { type: string }
-        color: { type: string }
-        size: { type: string }
-        expected:
-          type: integer
-          description: The stock at `counted_at`. For a blank line, the stock now or when posted.
-        counted: { type: integer, nullable: true }
-        counted_at: { type: string, format: date-time }
-        delta: { type: integer, description: Absent on a blank line. }
-    StocktakeLineList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/StocktakeLine' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    Count:
-      type: object
-      required: [variant_id, counted]
-      properties:
-        variant_id: { type: string, format: uuid }
-        counted:
-          description: Null clears the count; 0 is a count.
-          type: integer
-          nullable: true
-          minimum: 0
-          maximum: 1000000
-        counted_at:
-          description: A missing or future time becomes now, and one before `started_at` becomes that.
+        amount: { $ref: '#/components/schemas/Money' }
+        category: { type: string }
+        date: { type: string, format: date }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string }
+        created_at: { type: string, format: date-time }
+        created_by: { type: string, format: uuid }
+        deleted_at:
+          description: Set only when a repeated create finds its expense deleted.
           type: string
           format: date-time
-    CountChanges:
+    ExpenseList:
+      description: '`total_amount` sums every page.'
       type: object
-      required: [items, last_change_number, has_more]
+      required: [items, next_cursor, total_amount]
       properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Count' } }
-        last_change_number: { type: integer, format: int64 }
-        has_more: { type: boolean }
-    StartStocktakeRequest:
+        items: { type: array, items: { $ref: '#/components/schemas/Expense' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        total_amount: { $ref: '#/components/schemas/Money' }
+    ExpenseCategoryList:
       type: object
-      required: [store_id]
+      required: [items]
+      properties:
+        items: { type: array, items: { type: string } }
+    CreateExpenseRequest:
+      type: object
+      required: [client_uuid, store_id, amount, category, date]
       properties:
         client_uuid: { type: string, format: uuid }
         store_id: { type: string, format: uuid }
-        category: { type: string, maxLength: 100, description: Absent or blank means all items. }
-    RecordCountsRequest:
+        amount: { $ref: '#/components/schemas/PositiveAmount' }
+        category: { type: string, minLength: 1, maxLength: 60 }
+        date: { type: string, format: date }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string, maxLength: 1000 }
+    UpdateExpenseRequest:
+      type: object
+      properties:
+        store_id: { type: string, format: uuid }
+        amount: { $ref: '#/components/schemas/PositiveAmount' }
+        category: { type: string, minLength: 1, maxLength: 60 }
+        date: { type: string, format: date }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string, maxLength: 1000 }
+
+    # Cash
+    CashEntry:
+      description: '`amount` is negative for money that left. `running_balance` is set in the journal.'
+      type: object
+      required:
+        [id, store_id, amount, kind, method, ref_type, ref_id, note, occurred_at, date, created_at, created_by, created_by_name]
+      properties:
+        id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        amount: { $ref: '#/components/schemas/Money' }
+        running_balance: { $ref: '#/components/schemas/Money' }
+        kind: { $ref: '#/components/schemas/CashEntryKind' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        ref_type: { $ref: '#/components/schemas/DocumentType' }
+        ref_id: { type: string, format: uuid }
+        order_number: { type: string }
+        counterparty_name: { type: string, description: The customer or the supplier. }
+        expense_category: { type: string }
+        note: { type: string }
+        occurred_at: { type: string, format: date-time }
+        date: { type: string, format: date, description: In the store's time zone. }
+        created_at: { type: string, format: date-time }
+        created_by: { type: string, format: uuid }
+        created_by_name: { type: string }
+    CashEntryList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CashEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    CashSummary:
+      description: closing_balance = opening_balance + money_in - money_out.
+      type: object
+      required: [opening_balance, money_in, money_out, closing_balance]
+      properties:
+        opening_balance: { $ref: '#/components/schemas/Money' }
+        money_in: { $ref: '#/components/schemas/Money' }
+        money_out: { $ref: '#/components/schemas/Money' }
+        closing_balance: { $ref: '#/components/schemas/Money' }
+    ManualCashEntryKind: { type: string, enum: [cash_in, cash_out] }
+    CreateCashEntryRequest:
+      type: object
+      required: [client_uuid, store_id, kind, amount, method]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ManualCashEntryKind' }
+        amount: { $ref: '#/components/schemas/PositiveAmount' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string, maxLength: 1000 }
+    CashDrawer:
+      type: object
+      required: [expected_cash]
+      properties:
+        expected_cash: { $ref: '#/components/schemas/Money' }
+    DayClose:
+      description: variance = counted_cash - expected_cash.
+      type: object
+      required:
+        [id, store_id, expected_cash, counted_cash, variance, note, created_at, created_by, created_by_name]
+      properties:
+        id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        expected_cash: { $ref: '#/components/schemas/Money' }
+        counted_cash: { $ref: '#/components/schemas/Money' }
+        variance: { $ref: '#/components/schemas/Money' }
+        note: { type: string }
+        created_at: { type: string, format: date-time }
+        created_by: { type: string, format: uuid }
+        created_by_name: { type: string }
+    DayCloseList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DayClose' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    CreateDayCloseRequest:
+      type: object
+      required: [client_uuid, store_id, counted_cash]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        counted_cash: { $ref: '#/components/schemas/Amount' }
+        expected_cash: { $ref: '#/components/schemas/Money' }
+        note: { type: string, maxLength: 1000 }
+
+    # Purchasing
+    Supplier:
+      description: The amounts need `view_cost`. A negative balance is credit with the supplier.
+      type: object
+      required: [id, business_id, name, note, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        business_id: { type: string, format: uuid }
+        name: { type: string }
+        phone: { type: string }
+        note: { type: string }
+        opening_balance: { $ref: '#/components/schemas/Money' }
+        balance: { $ref: '#/components/schemas/Money' }
+        created_at: { type: string, format: date-time }
+    SupplierList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Supplier' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    CreateSupplierRequest:
+      type: object
+      required: [name]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        name: { type: string, minLength: 1, maxLength: 100 }
+        phone: { type: string, maxLength: 40 }
+        note: { type: string, maxLength: 500 }
+        opening_balance: { $ref: '#/components/schemas/Amount' }
+    UpdateSupplierRequest:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+        phone: { type: string, maxLength: 40 }
+        note: { type: string, maxLength: 500 }
+        opening_balance: { $ref: '#/components/schemas/Amount' }
+    SupplierEntryKind: { type: string, enum: [receipt, return, payment] }
+    SupplierEntry:
+      description: A positive `amount`, which needs `view_cost`, raises the debt to the supplier.
+      type: object
+      required: [id, store_id, kind, unit_count, note, occurred_at, created_by_name]
+      properties:
+        id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/SupplierEntryKind' }
+        amount: { $ref: '#/components/schemas/Money' }
+        unit_count: { type: integer }
+        po_id: { type: string, format: uuid }
+        purchase_number: { type: string }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string }
+        occurred_at: { type: string, format: date-time }
+        created_by_name: { type: string }
+    SupplierEntryList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SupplierEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    CreateSupplierPaymentRequest:
+      type: object
+      required: [client_uuid, store_id, amount, method]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        amount: { $ref: '#/components/schemas/PositiveAmount' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string, maxLength: 500 }
+    SupplierPayment:
+      type: object
+      required: [id, supplier_id, store_id, amount, method, note, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        supplier_id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        amount: { $ref: '#/components/schemas/Money' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { type: string }
+        created_at: { type: string, format: date-time }
+    PurchaseStatus: { type: string, enum: [draft, ordered, partial, received, cancelled] }
+    InitialPurchaseStatus: { type: string, enum: [draft, ordered, received] }
+    PurchaseSummary:
+      description: The `total` needs `view_cost`. It values the ordered units, or the received ones once received.
+      type: object
+      required:
+        - id
+        - number
+        - store_id
+        - supplier_id
+        - supplier_name
+        - status
+        - created_at
+        - qty_ordered
+        - qty_received
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: string }
+        store_id: { type: string, format: uuid }
+        supplier_id: { type: string, format: uuid }
+        supplier_name: { type: string }
+        status: { $ref: '#/components/schemas/PurchaseStatus' }
+        created_at: { type: string, format: date-time }
+        qty_ordered: { type: integer }
+        qty_received: { type: integer }
+        total: { $ref: '#/components/schemas/Money' }
+    PurchaseList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PurchaseSummary' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Purchase:
+      description: A PurchaseSummary with its lines, and its receipts and returns, newest first.
+      type: object
+      required:
+        - id
+        - number
+        - store_id
+        - supplier_id
+        - supplier_name
+        - status
+        - created_at
+        - qty_ordered
+        - qty_received
+        - qty_returned
+        - note
+        - created_by_name
+        - lines
+        - entries
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: string }
+        store_id: { type: string, format: uuid }
+        supplier_id: { type: string, format: uuid }
+        supplier_name: { type: string }
+        status: { $ref: '#/components/schemas/PurchaseStatus' }
+        created_at: { type: string, format: date-time }
+        qty_ordered: { type: integer }
+        qty_received: { type: integer }
+        total: { $ref: '#/components/schemas/Money' }
+        qty_returned: { type: integer }
+        returned_amount: { $ref: '#/components/schemas/Money' }
+        note: { type: string }
+        ordered_at: { type: string, format: date-time }
+        created_by_name: { type: string }
+        lines: { type: array, items: { $ref: '#/components/schemas/PurchaseLine' } }
+        entries: { type: array, items: { $ref: '#/components/schemas/SupplierEntry' } }
+    PurchaseLine:
+      type: object
+      required:
+        - id
+        - po_id
+        - product_id
+        - product_code
+        - product_name
+        - variant_id
+        - color
+        - size
+        - qty_ordered
+        - qty_received
+        - qty_returned
+      properties:
+        id: { type: string, format: uuid }
+        po_id: { type: string, format: uuid }
+        product_id: { type: string, format: uuid }
+        product_code: { type: string }
+        product_name: { type: string }
+        variant_id: { type: string, format: uuid }
+        color: { type: string }
+        size: { type: string }
+        qty_ordered: { type: integer }
+        qty_received: { type: integer }
+        qty_returned: { type: integer }
+        unit_cost: { $ref: '#/components/schemas/Money' }
+    PurchaseLineRequest:
+      description: Without `unit_cost`, a new line takes the product's cost and an existing line keeps its own.
+      type: object
+      required: [id, variant_id, qty_ordered]
+      properties:
+        id: { type: string, format: uuid }
+        variant_id: { type: string, format: uuid }
+        qty_ordered: { $ref: '#/components/schemas/Quantity' }
+        unit_cost: { $ref: '#/components/schemas/Price' }
+    CreatePurchaseRequest:
+      type: object
+      required: [store_id, supplier_id, lines]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        supplier_id: { type: string, format: uuid }
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 2500
+          x-binding: unique=ID
+          items: { $ref: '#/components/schemas/PurchaseLineRequest' }
+        note: { type: string, maxLength: 500 }
+        status: { $ref: '#/components/schemas/InitialPurchaseStatus' }
+        update_cost: { type: boolean }
+    UpdatePurchaseRequest:
+      type: object
+      properties:
+        supplier_id: { type: string, format: uuid }
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 2500
+          x-binding: unique=ID
+          items: { $ref: '#/components/schemas/PurchaseLineRequest' }
+        note: { type: string, maxLength: 500 }
+    PurchaseLineQuantity:
+      type: object
+      required: [line_id, qty]
+      properties:
+        line_id: { type: string, format: uuid }
+        qty: { $ref: '#/components/schemas/Quantity' }
+    ReceivePurchaseRequest:
+      type: object
+      required: [client_uuid, lines]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 2500
+          x-binding: unique=LineID
+          items: { $ref: '#/components/schemas/PurchaseLineQuantity' }
+        update_cost: { type: boolean }
+    ReturnPurchaseRequest:
+      type: object
+      required: [client_uuid, lines]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 2500
+          x-binding: unique=LineID
+          items: { $ref: '#/components/schemas/PurchaseLineQuantity' }
+        note: { type: string, maxLength: 500 }
+    ListProductCostsRequest:
+      type: object
+      required: [product_ids]
+      properties:
+        product_ids: { type: array, minItems: 1, maxItems: 2500, items: { type: string, format: uuid } }
+    ProductCost:
+      type: object
+      required: [product_id, cost]
+      properties:
+        product_id: { type: string, format: uuid }
+        cost: { $ref: '#/components/schemas/Money' }
+    ProductCostList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ProductCost' } }
+    CostOfferLine:
+      type: object
+      required: [variant_id, qty, unit_cost]
+      properties:
+        variant_id: { type: string, format: uuid }
+        qty: { $ref: '#/components/schemas/Quantity' }
+        unit_cost: { $ref: '#/components/schemas/Price' }
+    ListCostOffersRequest:
       type: object
       required: [lines]
       properties:
         lines:
           type: array
           minItems: 1
-          maxItems: 10000
-          items: { $ref: '#/components/schemas/Count' }
+          maxItems: 2500
+          items: { $ref: '#/components/schemas/CostOfferLine' }
+    CostOffer:
+      type: object
+      required: [product_id, product_code, product_name, current_cost, received_cost, average_cost]
+      properties:
+        product_id: { type: string, format: uuid }
+        product_code: { type: string }
+        product_name: { type: string }
+        current_cost: { $ref: '#/components/schemas/Money' }
+        received_cost: { $ref: '#/components/schemas/Money' }
+        average_cost: { $ref: '#/components/schemas/Money' }
+    CostOfferList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CostOffer' } }
+    RestockVariant:
+      type: object
+      required:
+        - variant_id
+        - color
+        - size
+        - qty
+        - reorder_point
+        - units_sold
+        - qty_on_order
+        - qty_in_transit
+        - suggested_qty
+      properties:
+        variant_id: { type: string, format: uuid }
+        color: { type: string }
+        size: { type: string }
+        qty: { type: integer }
+        reorder_point: { type: integer }
+        units_sold: { type: integer, description: Net of returns over the last 30 days. }
+        qty_on_order: { type: integer }
+        qty_in_transit: { type: integer }
+        suggested_qty:
+          type: integer
+          description: >
+            What brings stock, units on order and units in transit up to twice the reorder point,
+            or to `units_sold` if that is more.
+    RestockSuggestion:
+      type: object
+      required: [product_id, product_code, product_name, variants]
+      properties:
+        product_id: { type: string, format: uuid }
+        product_code: { type: string }
+        product_name: { type: string }
+        last_supplier_id: { type: string, format: uuid }
+        last_supplier_name: { type: string }
+        variants: { type: array, items: { $ref: '#/components/schemas/RestockVariant' } }
+    RestockSuggestionList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RestockSuggestion' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    RestockCount:
+      type: object
+      required: [product_count, variant_count]
+      properties:
+        product_count: { type: integer }
+        variant_count: { type: integer }
 
+    # Transfers
     TransferStatus: { type: string, enum: [draft, sent, received, cancelled] }
     InitialTransferStatus: { type: string, enum: [draft, sent] }
     TransferDirection: { type: string, enum: [incoming, outgoing] }
@@ -4621,3 +4167,487 @@ components:
       required: [transfer_count]
       properties:
         transfer_count: { type: integer }
+
+    # Stocktakes
+    StocktakeStatus: { type: string, enum: [counting, posted, cancelled] }
+    StocktakeScope: { type: string, enum: [all, category] }
+    CountResult: { type: string, enum: [different, matching, not_counted] }
+    Stocktake:
+      type: object
+      required:
+        - id
+        - store_id
+        - number
+        - scope
+        - status
+        - variant_count
+        - counted_count
+        - started_at
+        - started_by_name
+      properties:
+        id: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        number: { type: string }
+        scope: { $ref: '#/components/schemas/StocktakeScope' }
+        category: { type: string, description: Present when `scope` is `category`. }
+        status: { $ref: '#/components/schemas/StocktakeStatus' }
+        variant_count: { type: integer }
+        counted_count: { type: integer, description: The number of variants that have a count. }
+        difference_count: { type: integer, description: Present once posted. }
+        started_at: { type: string, format: date-time }
+        started_by_name: { type: string }
+        closed_at: { type: string, format: date-time }
+        closed_by_name: { type: string }
+    StocktakeList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Stocktake' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    StocktakeTotals:
+      description: >
+        `net_value` is the differences at cost, and needs view_cost.
+      type: object
+      required: [difference_count, matching_count, not_counted_count, missing_qty, extra_qty]
+      properties:
+        difference_count: { type: integer }
+        matching_count: { type: integer }
+        not_counted_count: { type: integer }
+        missing_qty: { type: integer }
+        extra_qty: { type: integer }
+        net_value: { $ref: '#/components/schemas/Money' }
+    StocktakeLine:
+      type: object
+      required:
+        [stocktake_id, variant_id, product_id, product_code, product_name, color, size, expected, counted]
+      properties:
+        stocktake_id: { type: string, format: uuid }
+        variant_id: { type: string, format: uuid }
+        product_id: { type: string, format: uuid }
+        product_code: { type: string }
+        product_name: { type: string }
+        color: { type: string }
+        size: { type: string }
+        expected:
+          type: integer
+          description: The stock at `counted_at`. For a blank line, the stock now or when posted.
+        counted: { type: integer, nullable: true }
+        counted_at: { type: string, format: date-time }
+        delta: { type: integer, description: Absent on a blank line. }
+    StocktakeLineList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StocktakeLine' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Count:
+      type: object
+      required: [variant_id, counted]
+      properties:
+        variant_id: { type: string, format: uuid }
+        counted:
+          description: Null clears the count; 0 is a count.
+          type: integer
+          nullable: true
+          minimum: 0
+          maximum: 1000000
+        counted_at:
+          description: A missing or future time becomes now, and one before `started_at` becomes that.
+          type: string
+          format: date-time
+    CountChanges:
+      type: object
+      required: [items, last_change_number, has_more]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Count' } }
+        last_change_number: { type: integer, format: int64 }
+        has_more: { type: boolean }
+    StartStocktakeRequest:
+      type: object
+      required: [store_id]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        store_id: { type: string, format: uuid }
+        category: { type: string, maxLength: 100, description: Absent or blank means all items. }
+    RecordCountsRequest:
+      type: object
+      required: [lines]
+      properties:
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 10000
+          items: { $ref: '#/components/schemas/Count' }
+
+    # Reports
+    AmountsByMethod:
+      type: object
+      required: [cash, transfer, card, other]
+      properties:
+        cash: { $ref: '#/components/schemas/Money' }
+        transfer: { $ref: '#/components/schemas/Money' }
+        card: { $ref: '#/components/schemas/Money' }
+        other: { $ref: '#/components/schemas/Money' }
+    SalesReport:
+      description: Sales are after discount and before returns. `gross_profit` needs view_cost.
+      type: object
+      required:
+        - sales_amount
+        - returns_amount
+        - net_sales
+        - order_count
+        - units_sold
+        - payments_amount
+        - payments_by_method
+        - sale_payments_amount
+        - debt_payments_amount
+        - refunds_amount
+        - expenses_amount
+        - supplier_payments_amount
+        - net_cash
+        - net_cash_by_method
+      properties:
+        sales_amount: { $ref: '#/components/schemas/Money' }
+        returns_amount: { $ref: '#/components/schemas/Money' }
+        net_sales: { $ref: '#/components/schemas/Money' }
+        order_count: { type: integer }
+        units_sold: { type: integer }
+        gross_profit: { $ref: '#/components/schemas/Money' }
+        payments_amount: { $ref: '#/components/schemas/Money' }
+        payments_by_method: { $ref: '#/components/schemas/AmountsByMethod' }
+        sale_payments_amount: { $ref: '#/components/schemas/Money' }
+        debt_payments_amount: { $ref: '#/components/schemas/Money' }
+        refunds_amount: { $ref: '#/components/schemas/Money' }
+        expenses_amount: { $ref: '#/components/schemas/Money' }
+        supplier_payments_amount: { $ref: '#/components/schemas/Money' }
+        net_cash: { $ref: '#/components/schemas/Money' }
+        net_cash_by_method: { $ref: '#/components/schemas/AmountsByMethod' }
+    TrendInterval: { type: string, enum: [day, month], default: day }
+    TrendPoint:
+      type: object
+      required: [start_date, end_date, net_sales]
+      properties:
+        start_date: { type: string, format: date }
+        end_date: { type: string, format: date }
+        net_sales: { $ref: '#/components/schemas/Money' }
+    SalesTrend:
+      type: object
+      required: [points]
+      properties:
+        points: { type: array, items: { $ref: '#/components/schemas/TrendPoint' } }
+    BestSeller:
+      type: object
+      required: [product_id, code, name, units_sold, revenue]
+      properties:
+        product_id: { type: string, format: uuid }
+        code: { type: string }
+        name: { type: string }
+        units_sold: { type: integer }
+        revenue: { $ref: '#/components/schemas/Money' }
+    BestSellerList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BestSeller' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    VariantSales:
+      type: object
+      required: [variant_id, color, size, units_sold, revenue]
+      properties:
+        variant_id: { type: string, format: uuid }
+        color: { type: string }
+        size: { type: string }
+        units_sold: { type: integer }
+        revenue: { $ref: '#/components/schemas/Money' }
+    VariantSalesReport:
+      type: object
+      required: [variants]
+      properties:
+        variants: { type: array, items: { $ref: '#/components/schemas/VariantSales' } }
+    CustomerSales:
+      description: "`customer_id` and `name` are absent for walk-in orders."
+      type: object
+      required: [order_count, units_sold, net_sales]
+      properties:
+        customer_id: { type: string, format: uuid }
+        name: { type: string }
+        order_count: { type: integer }
+        units_sold: { type: integer }
+        net_sales: { $ref: '#/components/schemas/Money' }
+    CustomerSalesList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CustomerSales' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ClerkSales:
+      description: A return, refund or void counts for the member who made it, on its own day.
+      type: object
+      required:
+        - member_id
+        - name
+        - order_count
+        - sales_amount
+        - price_cuts_amount
+        - discounts_amount
+        - returns_amount
+        - refunds_amount
+        - void_count
+        - voids_amount
+      properties:
+        member_id: { type: string, format: uuid }
+        name: { type: string }
+        order_count: { type: integer }
+        sales_amount: { $ref: '#/components/schemas/Money' }
+        price_cuts_amount: { $ref: '#/components/schemas/Money' }
+        discounts_amount: { $ref: '#/components/schemas/Money' }
+        returns_amount: { $ref: '#/components/schemas/Money' }
+        refunds_amount: { $ref: '#/components/schemas/Money' }
+        void_count: { type: integer }
+        voids_amount: { $ref: '#/components/schemas/Money' }
+    ClerkSalesReport:
+      type: object
+      required: [clerks]
+      properties:
+        clerks: { type: array, items: { $ref: '#/components/schemas/ClerkSales' } }
+    StockValueReport:
+      description: Totals count positive stock only. The values need view_cost.
+      type: object
+      required: [unit_count, in_transit_unit_count, negative_variant_count, most_stocked_product_ids]
+      properties:
+        unit_count: { type: integer }
+        stock_value: { $ref: '#/components/schemas/Money' }
+        in_transit_unit_count: { type: integer }
+        in_transit_value: { $ref: '#/components/schemas/Money' }
+        negative_variant_count: { type: integer }
+        most_stocked_product_ids: { type: array, items: { type: string, format: uuid } }
+    NegativeStock:
+      type: object
+      required: [store_id, product_id, variant_id, code, name, color, size, qty]
+      properties:
+        store_id: { type: string, format: uuid }
+        product_id: { type: string, format: uuid }
+        variant_id: { type: string, format: uuid }
+        code: { type: string }
+        name: { type: string }
+        color: { type: string }
+        size: { type: string }
+        qty: { type: integer }
+    NegativeStockList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/NegativeStock' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    SlowStock:
+      description: "`last_sold_at` is absent for a product that never sold. `stock_value` needs view_cost."
+      type: object
+      required: [product_id, code, name, qty]
+      properties:
+        product_id: { type: string, format: uuid }
+        code: { type: string }
+        name: { type: string }
+        qty: { type: integer }
+        stock_value: { $ref: '#/components/schemas/Money' }
+        last_sold_at: { type: string, format: date-time }
+    SlowStockList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SlowStock' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Credentials
+    SendResetCodeRequest:
+      type: object
+      required: [login_identifier]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        region: { $ref: '#/components/schemas/Region' }
+        language: { $ref: '#/components/schemas/Language' }
+    ResetPasswordRequest:
+      type: object
+      required: [login_identifier, reset_code, new_password]
+      properties:
+        login_identifier: { type: string, minLength: 1, maxLength: 254 }
+        region: { $ref: '#/components/schemas/Region' }
+        reset_code: { type: string, minLength: 1, maxLength: 40 }
+        new_password: { type: string, minLength: 8, maxLength: 72 }
+    ChangePasswordRequest:
+      type: object
+      required: [password, new_password]
+      properties:
+        password: { type: string, maxLength: 1000 }
+        new_password: { type: string, minLength: 8, maxLength: 72 }
+    SetRecoveryEmailRequest:
+      type: object
+      required: [password, recovery_email]
+      properties:
+        password: { type: string, maxLength: 1000 }
+        recovery_email: { type: string, maxLength: 254, description: Empty removes the address. }
+    DeleteAccountRequest:
+      type: object
+      required: [password]
+      properties:
+        password: { type: string, maxLength: 1000 }
+        delete_business: { type: boolean }
+    IssuedResetCode:
+      type: object
+      required: [reset_code, expires_at]
+      properties:
+        reset_code: { type: string }
+        expires_at: { type: string, format: date-time }
+
+    # Data
+    ColumnMapping:
+      description: >-
+        A JSON object from a column's index (counted from 0) or header to an ImportField, such as
+        `{"2": "color", "Remarks": "ignored"}`. Other columns keep their detected field.
+      type: string
+      maxLength: 20000
+    ProductImportUpload:
+      type: object
+      required: [file, store_id]
+      properties:
+        file: { type: string, format: binary, description: 'At most 20 MB and 100,000 rows.' }
+        store_id: { type: string, format: uuid }
+        dry_run: { type: boolean }
+        column_mapping: { $ref: '#/components/schemas/ColumnMapping' }
+    CustomerImportUpload:
+      type: object
+      required: [file]
+      properties:
+        file: { type: string, format: binary, description: 'At most 20 MB and 100,000 rows.' }
+        dry_run: { type: boolean }
+        column_mapping: { $ref: '#/components/schemas/ColumnMapping' }
+    ImportField:
+      description: >-
+        What a column holds. `options` is several options in one cell, and `size_quantity` is the
+        stock of the size that the header names.
+      type: string
+      enum:
+        - ignored
+        - code
+        - parent_code
+        - name
+        - category
+        - color
+        - size
+        - other_option
+        - option_name
+        - option_value
+        - options
+        - barcode
+        - retail_price
+        - wholesale_price
+        - cost
+        - quantity
+        - size_quantity
+        - reorder_point
+        - archived
+        - phone
+        - tier
+        - opening_balance
+        - credit_limit
+        - note
+    ImportColumn:
+      type: object
+      required: [index, header, field, samples, is_forbidden]
+      properties:
+        index: { type: integer }
+        header: { type: string }
+        field: { $ref: '#/components/schemas/ImportField' }
+        samples: { type: array, items: { type: string } }
+        is_forbidden:
+          description: >-
+            The member may not set this field. A preview leaves the column out, and an import gives
+            403 unless `column_mapping` makes it `ignored`.
+          type: boolean
+    ImportLayout:
+      description: How the file was understood.
+      type: object
+      required: [header_row_number, row_count, columns, is_complete, ignored_sheet_names]
+      properties:
+        header_row_number: { type: integer }
+        row_count: { type: integer, description: Rows below the header that are not empty. }
+        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        is_complete:
+          description: A column holds the code or name. Without one, a preview is empty and an import gives 400.
+          type: boolean
+        ignored_sheet_names: { type: array, items: { type: string } }
+    RowErrorCode:
+      type: string
+      enum:
+        - summary_row
+        - extra_cells
+        - missing_code
+        - inherited_code
+        - missing_name
+        - missing_option
+        - unknown_variant
+        - duplicate_variant
+        - too_many_variants
+        - duplicate_barcode
+        - invalid_barcode
+        - scientific_notation
+        - text_too_long
+        - invalid_number
+        - ambiguous_number
+        - number_too_large
+        - negative_quantity
+        - fractional_quantity
+        - negative_amount
+        - rounded_amount
+        - missing_price
+        - price_differs
+        - text_differs
+        - unknown_value
+        - stock_changed
+        - duplicate_customer
+        - same_name
+        - balance_changed
+    RowError:
+      type: object
+      required: [row_number, code, value, is_skipped]
+      properties:
+        row_number: { type: integer, description: As a spreadsheet program shows it. }
+        code: { $ref: '#/components/schemas/RowErrorCode' }
+        field: { $ref: '#/components/schemas/ImportField' }
+        value: { type: string, description: The text that caused the error. }
+        used_value: { type: string, description: What is stored in its stead. }
+        is_skipped: { type: boolean, description: Nothing of the row is imported. }
+    RowErrorCount:
+      type: object
+      required: [code, count]
+      properties:
+        code: { $ref: '#/components/schemas/RowErrorCode' }
+        count: { type: integer }
+    RowErrors:
+      description: In row order; the first 1,000 of each code.
+      type: array
+      items: { $ref: '#/components/schemas/RowError' }
+    ProductImport:
+      type: object
+      required:
+        [layout, product_count, new_product_count, variant_count, unit_count, skipped_row_count, row_errors, row_error_counts]
+      properties:
+        layout: { $ref: '#/components/schemas/ImportLayout' }
+        product_count: { type: integer }
+        new_product_count: { type: integer }
+        variant_count: { type: integer, description: Those that the file lists. }
+        unit_count: { type: integer, description: The sum of the file's accepted quantities. }
+        skipped_row_count: { type: integer }
+        row_errors: { $ref: '#/components/schemas/RowErrors' }
+        row_error_counts: { type: array, items: { $ref: '#/components/schemas/RowErrorCount' } }
+    CustomerImport:
+      type: object
+      required:
+        [layout, customer_count, new_customer_count, balance_total, skipped_row_count, row_errors, row_error_counts]
+      properties:
+        layout: { $ref: '#/components/schemas/ImportLayout' }
+        customer_count: { type: integer }
+        new_customer_count: { type: integer }
+        balance_total: { $ref: '#/components/schemas/Money' }
+        skipped_row_count: { type: integer }
+        row_errors: { $ref: '#/components/schemas/RowErrors' }
+        row_error_counts: { type: array, items: { $ref: '#/components/schemas/RowErrorCount' } }
