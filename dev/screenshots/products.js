@@ -93,12 +93,18 @@ stateScene('new-photo-refused', async ({ app, t }) => {
   await app.getButton(t('products:photos.openSettings')).waitFor();
 });
 
-stateScene('list-loading', async ({ app, network }) => {
-  await network.stall('/products?');
-  await app.open('Products');
-});
-
-stateScene('list-error', async ({ app, network }) => {
-  await network.fail('/products?');
-  await app.open('Products');
-});
+// The list shows the cached catalogue, so these states need its first download to stall or fail.
+for (const [name, arrangeNetwork] of Object.entries({
+  'list-loading': network => network.stall('/sync/products'),
+  'list-error': network => network.fail('/sync/products'),
+})) {
+  stateScene(
+    name,
+    async ({ app, network, demo }) => {
+      await arrangeNetwork(network);
+      await app.signIn(demo.accounts.owner);
+      await app.open('Products');
+    },
+    { role: null },
+  );
+}

@@ -101,6 +101,7 @@ export function CardList({
         </View>
       }
       contentContainerStyle={{
+        flexGrow: rows.length === 0 ? 1 : 0,
         paddingTop: spacing.xs,
         paddingHorizontal: margin,
         paddingBottom: (hasFab ? sizes.floatingClearance : spacing.xs) + insets.bottom,

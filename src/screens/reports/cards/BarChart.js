@@ -98,7 +98,8 @@ export function BarChart({ bars, selectedIndex, onSelect }) {
             x2={getCenterX(selectedIndex)}
             y1={valueY + 6}
             y2={getY(Math.max(selectedBar.value, 0))}
-            stroke={colors.accent}
+            stroke={colors.outline}
+            strokeDasharray="2 2"
           />
           <Rect
             x={valueX - valueInset}
