@@ -101,7 +101,7 @@ export function CardList({
         </View>
       }
       contentContainerStyle={{
-        flexGrow: rows.length === 0 ? 1 : 0,
+        ...(rows.length === 0 && styles.emptyContent),
         paddingTop: spacing.xs,
         paddingHorizontal: margin,
         paddingBottom: (hasFab ? sizes.floatingClearance : spacing.xs) + insets.bottom,
@@ -111,6 +111,7 @@ export function CardList({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  emptyContent: { flexGrow: 1 },
   sectionHeader: { paddingBottom: spacing.md },
   // The divider is a top border: FlashList ignores a 1-point change in a recycled row's height, so
   // the next row can cover a bottom one.
