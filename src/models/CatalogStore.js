@@ -26,11 +26,15 @@ const getVariantIndex = memoizeWeakly(productsById => {
   return matchesById;
 });
 
-function findBarcodeMatch(products, barcode) {
-  const hasBarcode = variant => variant.barcode === barcode && !variant.archived;
-  const product = products.find(({ variants }) => variants.some(hasBarcode));
-  return product && { product, variant: product.variants.find(hasBarcode) };
-}
+const getBarcodeIndex = memoizeWeakly(productsById => {
+  const matchesByBarcode = new Map();
+  Object.values(productsById).forEach(product =>
+    product.variants
+      .filter(variant => variant.barcode && !variant.archived && !product.archived)
+      .forEach(variant => matchesByBarcode.set(variant.barcode, { product, variant })),
+  );
+  return matchesByBarcode;
+});
 
 /** Scanners report the same symbol as 12-digit UPC-A or as EAN-13 with a leading zero. */
 function getEquivalentBarcode(barcode) {
@@ -66,13 +70,13 @@ export const CatalogStore = createCachedCollection('CatalogStore', {
   /** Returns the `{product, variant}` on sale with exactly this barcode. */
   findByBarcode(text) {
     const barcode = text.trim();
-    const equivalent = getEquivalentBarcode(barcode);
-    const match = barcode ? findBarcodeMatch(self.products, barcode) : undefined;
-    return match ?? (equivalent && findBarcodeMatch(self.products, equivalent));
+    const matchesByBarcode = getBarcodeIndex(self.itemsById);
+    return matchesByBarcode.get(barcode) ?? matchesByBarcode.get(getEquivalentBarcode(barcode));
   },
 
-  /** Normalizes every product's text ahead of the first keystroke, while the keyboard opens. */
+  /** Builds what a search needs ahead of the first keystroke, while the keyboard opens. */
   prepareSearch() {
+    getBarcodeIndex(self.itemsById);
     self.products.forEach(product => getSearchText(product));
   },
 
