@@ -13,7 +13,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"sizerun.app/server/internal/config"
 	"sizerun.app/server/internal/database"
@@ -63,14 +62,13 @@ func (o Outbox) Add(tx *gorm.DB, message Message) error {
 	return nil
 }
 
-// Deliver passes the stored message to send, and deletes it unless a retry may succeed. It does
-// nothing for a message that has been sent or that another worker is sending.
+// Deliver passes the stored message to send, and deletes it unless a retry may succeed. It waits
+// for another worker that holds the message, and does nothing once the message has been sent.
 func (o Outbox) Deliver(db *gorm.DB, messageID uuid.UUID, send func(Message) error) error {
 	var sendErr error
 	err := db.Transaction(func(tx *gorm.DB) error {
 		var rows []outboxMessage
-		lock := clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}
-		if err := tx.Clauses(lock).Where("id = ?", messageID).Find(&rows).Error; err != nil || len(rows) == 0 {
+		if err := tx.Clauses(database.ForUpdate).Where("id = ?", messageID).Find(&rows).Error; err != nil || len(rows) == 0 {
 			return err
 		}
 		sendErr = o.decryptAndSend(rows[0], send)
