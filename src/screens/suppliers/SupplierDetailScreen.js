@@ -36,7 +36,11 @@ function SupplierOverview({ supplier }) {
       <ContactHeading contact={supplier} subtitle={supplier.phone} />
       {balance ? (
         <Card>
-          <Figure label={t(`balance.${balance.kind}`)} value={formatMoney(balance.amount)} />
+          <Figure
+            label={t(`balance.${balance.kind}`)}
+            value={formatMoney(balance.amount)}
+            testID="headline-figure"
+          />
         </Card>
       ) : null}
     </>
